@@ -1,0 +1,54 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { DayStatus } from '../domain/progress/dayStat';
+import type { Colors } from '../theme/colors';
+import { RADII } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface DayDotProps {
+  readonly status: DayStatus;
+  /** Replaces the check mark of a done day and the dash of a missed day. */
+  readonly text?: string;
+  readonly size?: number;
+}
+
+/** Each status has its own shape, so color is never the only signal. */
+function getDotStyle(status: DayStatus, colors: Colors): ViewStyle {
+  switch (status) {
+    case 'done':
+      return { backgroundColor: colors.success };
+    case 'missed':
+      return { backgroundColor: colors.track, borderRadius: 10 };
+    case 'upcoming':
+      return { borderWidth: 1.5, borderColor: colors.outline };
+    case 'off':
+      return { borderWidth: 1, borderColor: colors.outline, borderStyle: 'dashed' };
+  }
+}
+
+export function DayDot({ status, text, size = 34 }: DayDotProps): ReactElement {
+  const { colors } = useTheme();
+  const color = status === 'done' ? 'onSuccess' : 'text';
+  return (
+    <View style={[styles.dot, { width: size, height: size }, getDotStyle(status, colors)]}>
+      {text !== undefined && (
+        <AppText variant="captionStrong" color={color} maxScale={1.2}>
+          {text}
+        </AppText>
+      )}
+      {text === undefined && status === 'done' && (
+        <Icon icon={Check} color={color} size={16} strokeWidth={2.5} />
+      )}
+      {text === undefined && status === 'missed' && <Icon icon={Minus} color={color} size={14} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { borderRadius: RADII.round, alignItems: 'center', justifyContent: 'center' },
+});
