@@ -17,7 +17,15 @@ const NETWORK_MEMBERS = [
 const CLOCK_MESSAGE = 'Only src/device reads the system clock; use the Clock service.';
 
 module.exports = defineConfig(
-  globalIgnores(['android', 'ios', 'dist', '.expo', 'coverage', 'test-results']),
+  globalIgnores([
+    'android',
+    'ios',
+    'dist',
+    '.expo',
+    'coverage',
+    'test-results',
+    'dev/public/generated',
+  ]),
   expoConfig,
   {
     // tsc and dependency-cruiser check imports; these rules would repeat that slowly.
