@@ -2,7 +2,14 @@ import { listSlotMinutes, type WorkHours } from '../schedule/schedule';
 
 export const SNOOZE_MINUTES = 10;
 
-export type SnoozeProblem = 'reaches_next_slot' | 'passes_end';
+/** `muted`: reminders are off, paused, or on a day off. */
+type SnoozeProblem = 'reaches_next_slot' | 'passes_end' | 'muted';
+
+export const SNOOZE_PROBLEM_MESSAGES: Record<SnoozeProblem, string> = {
+  reaches_next_slot: `Not snoozed: your next reset is within ${SNOOZE_MINUTES} minutes`,
+  passes_end: 'Not snoozed: that would be after your work hours',
+  muted: 'Not snoozed: reminders are off right now',
+};
 
 export function findSnoozeProblem(hours: WorkHours, nowMinute: number): SnoozeProblem | null {
   const snoozedMinute = nowMinute + SNOOZE_MINUTES;

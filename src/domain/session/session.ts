@@ -1,3 +1,5 @@
+import { addSeconds } from 'date-fns/addSeconds';
+
 import type { LocalDate } from '../calendar';
 import { MOVE_COUNT } from './moves';
 
@@ -22,4 +24,13 @@ export interface Session {
 export function getFinalStatus(movesCompleted: number): FinalSessionStatus {
   if (movesCompleted === MOVE_COUNT) return 'completed';
   return movesCompleted > 0 ? 'partial' : 'abandoned';
+}
+
+/** Ends a session that was killed or left paused, at the progress of its last checkpoint. */
+export function finalizeCheckpoint(checkpoint: Session): Session {
+  return {
+    ...checkpoint,
+    status: getFinalStatus(checkpoint.movesCompleted),
+    endedAt: addSeconds(checkpoint.startedAt, checkpoint.secondsActive).toISOString(),
+  };
 }

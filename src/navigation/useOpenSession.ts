@@ -1,0 +1,17 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useSnapshot } from 'valtio';
+
+import { useStores } from '../screens/appContext';
+import type { RootStackParamList } from './routes';
+
+/** Opens Session when a session starts, so that Home's button and a reminder share one path. */
+export function useOpenSession(
+  navigation: NavigationContainerRef<RootStackParamList>,
+  isNavigationReady: boolean,
+): void {
+  const { isOpen } = useSnapshot(useStores().session.state);
+  useEffect(() => {
+    if (isNavigationReady && isOpen) navigation.navigate('Session');
+  }, [navigation, isNavigationReady, isOpen]);
+}

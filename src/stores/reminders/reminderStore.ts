@@ -1,0 +1,128 @@
+import { Mutex } from 'async-mutex';
+import { proxy } from 'valtio/vanilla';
+
+import { formatTime } from '../../domain/formatting';
+import { createSnoozeReminder, TEST_REMINDER } from '../../domain/reminders/createReminder';
+import { isPausedAt } from '../../domain/reminders/pause';
+import { planReminders } from '../../domain/reminders/planReminders';
+import {
+  findSnoozeProblem,
+  SNOOZE_MINUTES,
+  SNOOZE_PROBLEM_MESSAGES,
+} from '../../domain/reminders/snooze';
+import type { PermissionStatus } from '../../services/permission';
+import type { ClockStore } from '../clockStore';
+import type { SettingsStore } from '../settingsStore';
+import type { StoreContext } from '../storeContext';
+import { applyReminderPlan } from './applyReminderPlan';
+
+/** The actions never reject: a failure shows an error toast. */
+export interface ReminderStore {
+  /** `permission` is null until the first query returns. */
+  readonly state: { readonly permission: PermissionStatus | null };
+  /** Shows the OS prompt if it can be shown. */
+  requestPermission: () => Promise<void>;
+  snooze: (slotMinute: number | null) => Promise<void>;
+  sendTestReminder: () => Promise<void>;
+  /** Resolves when all scheduling that was requested before the call is done. */
+  waitUntilIdle: () => Promise<void>;
+}
+
+export function createReminderStore(
+  context: StoreContext,
+  clockStore: ClockStore,
+  { state: settingsState }: SettingsStore,
+): ReminderStore {
+  const { toasts } = context;
+  const { notifications, clock, system } = context.services;
+  const state = proxy<{ permission: PermissionStatus | null }>({ permission: null });
+  const mutex = new Mutex();
+  // Null at a cold start: Android lists requests whose alarms may no longer exist.
+  let issuedWithSound: boolean | null = null;
+  let isDisposed = false;
+
+  function enqueueTask(errorMessage: string, task: () => Promise<void>): Promise<void> {
+    return mutex
+      .runExclusive(() => (isDisposed ? undefined : task()))
+      .catch((error: unknown) => toasts.showError(errorMessage, error));
+  }
+
+  function areRemindersActive(): boolean {
+    const { isOnboarded, settings } = settingsState;
+    return isOnboarded && settings.areRemindersEnabled && state.permission === 'granted';
+  }
+
+  function canRemindNow(): boolean {
+    const now = clock.getLocalNow();
+    const { settings, history } = settingsState;
+    const isSuppressed = isPausedAt(now, settings.pausedUntil) || history.daysOff.has(now.date);
+    return areRemindersActive() && !isSuppressed;
+  }
+
+  function syncReminders(): Promise<void> {
+    return enqueueTask("Couldn't update your reminders. Reopen the app to try again.", async () => {
+      state.permission = await notifications.getPermission();
+      const { schedule, history, settings } = settingsState;
+      const { pausedUntil, isSoundOn } = settings;
+      const input = { schedule, daysOff: history.daysOff, pausedUntil, now: clock.getLocalNow() };
+      const reissuesAll = issuedWithSound !== isSoundOn;
+      issuedWithSound = null;
+      await applyReminderPlan(notifications, areRemindersActive() ? planReminders(input) : [], {
+        isSoundOn,
+        reissuesAll,
+        keepsSnooze: canRemindNow(),
+      });
+      issuedWithSound = isSoundOn;
+    });
+  }
+
+  async function scheduleSnooze(slotMinute: number | null): Promise<void> {
+    const nowMinute = clock.getLocalNow().minute;
+    const problem = canRemindNow() ? findSnoozeProblem(settingsState.schedule, nowMinute) : 'muted';
+    if (problem) {
+      toasts.showError(SNOOZE_PROBLEM_MESSAGES[problem]);
+      return;
+    }
+    await notifications.schedule(
+      createSnoozeReminder(slotMinute),
+      settingsState.settings.isSoundOn,
+    );
+    const time = formatTime(nowMinute + SNOOZE_MINUTES, system.getPreferences().uses24HourClock);
+    toasts.showSuccess(`Snoozed until ${time}`);
+  }
+
+  async function scheduleTestReminder(): Promise<void> {
+    state.permission = await notifications.requestPermission();
+    if (state.permission !== 'granted') {
+      toasts.showError("Notifications are off. Allow them in your phone's settings.");
+      return;
+    }
+    await notifications.schedule(TEST_REMINDER, settingsState.settings.isSoundOn);
+  }
+
+  notifications.setForegroundFilter(() => !context.doNotDisturb.isHeld());
+  context.subscribeToCommits(['settings', 'schedule'], () => void syncReminders());
+  context.onForeground(() => void syncReminders());
+  clockStore.subscribeToTicks((isNewDate) => {
+    if (isNewDate) void syncReminders();
+  });
+  context.onDispose(() => (isDisposed = true));
+  void syncReminders();
+
+  return {
+    state,
+    async requestPermission() {
+      await enqueueTask("Couldn't ask for notifications. Please try again.", async () => {
+        state.permission = await notifications.requestPermission();
+      });
+      await syncReminders();
+    },
+    snooze: (slotMinute) =>
+      enqueueTask("Couldn't snooze this reminder.", () => scheduleSnooze(slotMinute)),
+    async sendTestReminder() {
+      await enqueueTask("Couldn't send a test reminder. Please try again.", scheduleTestReminder);
+      await syncReminders();
+    },
+    waitUntilIdle: () => mutex.runExclusive(() => undefined),
+  };
+}
