@@ -1,0 +1,23 @@
+import sharp from 'sharp';
+
+const GAP_PX = 16;
+const BACKGROUND = '#8A8A86';
+
+/** Writes `images` side by side, aligned at the top, to `outputPath`. */
+export async function writeContactSheet(
+  images: readonly Buffer[],
+  outputPath: string,
+): Promise<void> {
+  const layers = [];
+  let width = GAP_PX;
+  let height = 0;
+  for (const input of images) {
+    const size = await sharp(input).metadata();
+    layers.push({ input, left: width, top: GAP_PX });
+    width += size.width + GAP_PX;
+    height = Math.max(height, size.height + 2 * GAP_PX);
+  }
+  await sharp({ create: { width, height, channels: 3, background: BACKGROUND } })
+    .composite(layers)
+    .toFile(outputPath);
+}

@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildSession } from '../../dev/scenarios/records';
+import { readStorage } from '../support/createPhone';
+import { pressButton, renderApp } from '../support/renderApp';
+
+const GARBAGE_BYTES = new Uint8Array(4096).fill(7);
+
+it('opens on Home after onboarding', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
+});
+
+it('shows an error screen for a database that cannot be opened', async () => {
+  await renderApp({ prepare: (phone) => phone.databaseFile.writeBytes(GARBAGE_BYTES) });
+
+  expect(screen.getByRole('heading', { name: "Couldn't open your history" })).toBeOnTheScreen();
+});
+
+it('asks for an update when the database has a newer version', async () => {
+  await renderApp({ prepare: (phone) => phone.openDatabase().execute('PRAGMA user_version = 99') });
+
+  expect(screen.getByRole('heading', { name: 'Time for an update' })).toBeOnTheScreen();
+});
+
+it('opens the same history on Retry', async () => {
+  const session = buildSession('2027-03-01');
+  const phone = await renderApp({
+    sessions: [session],
+    prepare: ({ faults }) => faults.failNextWrite(),
+  });
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
+  expect(readStorage(phone).sessions.listFinished()).toEqual([session]);
+});
