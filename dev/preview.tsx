@@ -1,3 +1,5 @@
+// Installs the runtime that Expo's own entry point would, including `import.meta`.
+import 'expo';
 import '@expo/metro-runtime';
 
 import { createRoot } from 'react-dom/client';

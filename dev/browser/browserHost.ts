@@ -29,7 +29,10 @@ export async function loadBrowserHost(): Promise<FakeHost> {
     readPixels: readBrowserPixels,
     loadPoseModel: loadBrowserPoseModel,
     captureView: (view, { widthPx, heightPx }) =>
-      captureRef(view, { format: 'png', result: 'data-uri', width: widthPx, height: heightPx }),
+      captureRef(
+        { current: view },
+        { format: 'png', result: 'data-uri', width: widthPx, height: heightPx },
+      ),
     pickFile: pickBrowserFile,
   };
 }

@@ -54,7 +54,7 @@ export function createFakeSystem(clock: FakeClock, clearCaches: () => void): Fak
     hasTimeZoneChanged: () => clock.getTimeZone() !== launchTimeZone,
     reloadApp: reloadListeners.emit,
     subscribeToReloads: reloadListeners.subscribe,
-    openSettings: () => void openSettingsCount++,
+    openSettings: () => void (openSettingsCount += 1),
     getOpenSettingsCount: () => openSettingsCount,
     keepScreenAwake: () => keepAwake.holdWhile(() => true),
     isScreenKeptAwake: keepAwake.isHeld,

@@ -10,8 +10,9 @@ body {
 #root {
   display: flex;
 }
-/* A phone's scroll indicators take no layout space. */
+/* A phone's scroll indicators take no layout space, and touch draws no focus ring. */
 * {
+  outline: none;
   scrollbar-width: none;
 }
 

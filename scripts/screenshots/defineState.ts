@@ -45,6 +45,8 @@ export function defineState(
     for (const { name: variantName, viewport, colorScheme, fontScale } of VARIANTS) {
       await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });
+      // Chromium drops the color scheme event if the app renders before the next frame.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.evaluate((changes) => window.preview.phone.system.setPreferences(changes), {
         fontScale,
       });

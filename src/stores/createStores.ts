@@ -1,5 +1,6 @@
 import { type ClockStore, createClockStore } from './clockStore';
-import { deleteOrphanFiles } from './deleteOrphanFiles';
+import { createFileCleaner } from './fileCleaner';
+import { type CheckStore, createCheckStore } from './posture/checkStore';
 import { createProgressStore, type ProgressStore } from './progressStore';
 import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
 import { handleReminderResponses } from './reminders/handleReminderResponses';
@@ -15,31 +16,23 @@ export interface Stores extends Pick<StoreContext, 'toasts' | 'doNotDisturb' | '
   readonly progress: ProgressStore;
   readonly session: SessionStore;
   readonly reminders: ReminderStore;
-}
-
-/** Listing years of photos is slow, so it waits until the first screen has its data. */
-function scheduleOrphanCleanup(context: StoreContext): void {
-  createTimer(context).start(() => {
-    try {
-      deleteOrphanFiles(context);
-    } catch (error) {
-      // The user started no action that could be retried, and the next launch tries again.
-      context.services.system.logError(error);
-    }
-  }, 0);
+  readonly checks: CheckStore;
 }
 
 export function createStores(context: StoreContext): Stores {
   const { toasts, doNotDisturb, unsavedWork } = context;
+  const fileCleaner = createFileCleaner(context);
   const clock = createClockStore(context);
   const settings = createSettingsStore(context);
   const session = createSessionStore(context, settings);
   const progress = createProgressStore(context, clock, settings);
   const reminders = createReminderStore(context, clock, settings);
+  const checks = createCheckStore(context, fileCleaner);
 
   handleReminderResponses(context, session, reminders);
   reloadOnTimeZoneChange(context, clock);
-  scheduleOrphanCleanup(context);
+  // Listing years of photos is slow, so it waits until the first screen has its data.
+  createTimer(context).start(fileCleaner.deleteOrphans, 0);
 
   return {
     toasts,
@@ -50,5 +43,6 @@ export function createStores(context: StoreContext): Stores {
     session,
     progress,
     reminders,
+    checks,
   };
 }
