@@ -4,7 +4,7 @@ import { decodeKeypoint, findPersonCell } from './decodeKeypoint';
 import { parseModelOutputs } from './moveNet';
 import { averagePoses, collectPose, mirrorPose, type Pose } from './pose';
 import { findPersonRegion, getFullRegion, type Region, toImagePixels } from './region';
-import { mirrorTensor, sampleRegion } from './sampleRegion';
+import { sampleRegion } from './sampleRegion';
 import { selectLandmarks } from './selectLandmarks';
 
 /** The longer side of the image that `detectLandmarks` is designed for. */
@@ -40,7 +40,7 @@ export async function detectLandmarks(
   image: RgbaImage,
 ): Promise<DetectedLandmarks> {
   const fullRegion = getFullRegion(image);
-  const fullOutputs = await runModel(sampleRegion(image, fullRegion));
+  const fullOutputs = await runModel(sampleRegion(image, fullRegion).plain);
   const personRegion =
     findPersonRegion(createKeypointDecoder(fullOutputs, fullRegion)) ?? fullRegion;
 
@@ -48,8 +48,8 @@ export async function detectLandmarks(
   for (const scale of CROP_SCALES) {
     const region = { ...personRegion, sidePx: personRegion.sidePx * scale };
     const input = sampleRegion(image, region);
-    poses.push(collectPose(createKeypointDecoder(await runModel(input), region)));
-    const mirroredOutputs = await runModel(mirrorTensor(input));
+    poses.push(collectPose(createKeypointDecoder(await runModel(input.plain), region)));
+    const mirroredOutputs = await runModel(input.mirrored);
     const mirroredPose = collectPose(createKeypointDecoder(mirroredOutputs, region));
     poses.push(mirrorPose(mirroredPose, region.centerX));
   }
