@@ -16,7 +16,7 @@ const run = jest.fn();
 
 beforeEach(() => {
   run.mockResolvedValue([]);
-  loadTensorflowModel.mockResolvedValue({ run });
+  loadTensorflowModel.mockResolvedValue({ run, inputs: [{ shape: [1, 256, 256, 3] }] });
 });
 
 it('loads the local copy of the model without a delegate', async () => {
