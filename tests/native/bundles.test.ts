@@ -52,13 +52,19 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 
   it('holds no development dependency', () => {
-    const { devDependencies } = JSON.parse(readBuildFile('package.json'));
-
-    const bundledNames = Object.keys(devDependencies).filter((name) =>
-      sources.some((source) => source.includes(`/node_modules/${name}/`)),
+    const { packages } = JSON.parse(
+      readFileSync(path.join(PROJECT_DIRECTORY, 'package-lock.json'), 'utf8'),
+    );
+    // The lockfile leaves a package unmarked if a release dependency needs it too.
+    const devDirectories = Object.keys(packages).filter(
+      (directory) => packages[directory].dev || packages[directory].devOptional,
     );
 
-    expect(bundledNames).toEqual([]);
+    const bundledDirectories = devDirectories.filter((directory) =>
+      sources.some((source) => source.startsWith(`/${directory}/`)),
+    );
+
+    expect(bundledDirectories).toEqual([]);
   });
 
   it('ships the pose model', () => {
