@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 export type MoveKey = 'chin_tuck' | 'chest_opener' | 'hip_flexor';
 
 export interface Move {
@@ -47,4 +49,19 @@ export const SESSION_DURATION_SEC = STANDING_MOVES.reduce((sum, move) => sum + m
 
 export function listMoves(isSeated: boolean): readonly Move[] {
   return isSeated ? SEATED_MOVES : STANDING_MOVES;
+}
+
+/** Returns where the move at `moveIndex` starts when no move is skipped. */
+export function getMoveStartMs(moveIndex: number): number {
+  const earlierMoves = STANDING_MOVES.slice(0, moveIndex);
+  return earlierMoves.reduce((sum, move) => sum + move.durationSec, 0) * millisecondsInSecond;
+}
+
+/** Returns the second of `move` at which the sides switch, or null if it has no sides. */
+export function getSwitchSec(move: Move): number | null {
+  return move.secondSideInstructions === undefined ? null : move.durationSec / 2;
+}
+
+export function getInstructions(move: Move, isSecondSide: boolean): string {
+  return (isSecondSide ? move.secondSideInstructions : undefined) ?? move.instructions;
 }

@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import type { Move } from './moves';
+import { getSwitchSec, type Move } from './moves';
 
 export interface SessionProgress {
   /** Equals the move count once the session is over. */
@@ -45,6 +45,6 @@ export function skipMove(progress: SessionProgress): SessionProgress {
 }
 
 export function isOnSecondSide(move: Move, moveElapsedMs: number): boolean {
-  const halfDurationMs = (move.durationSec * millisecondsInSecond) / 2;
-  return move.secondSideInstructions !== undefined && moveElapsedMs >= halfDurationMs;
+  const switchSec = getSwitchSec(move);
+  return switchSec !== null && moveElapsedMs >= switchSec * millisecondsInSecond;
 }

@@ -11,6 +11,7 @@ import { createSessionTimer } from './sessionTimer';
 
 /** What the Session screen displays. It changes at most once a second while the timer runs. */
 export interface PlayerState {
+  readonly sessionId: string;
   readonly slotMinute: number | null;
   readonly isSeated: boolean;
   readonly isPaused: boolean;
@@ -88,6 +89,7 @@ export function startSessionRun(context: StoreContext, options: SessionRunOption
       return;
     }
     const player = {
+      sessionId: session.id,
       slotMinute: session.slotMinute,
       isSeated,
       isPaused: pausedAtEpochMs !== null,

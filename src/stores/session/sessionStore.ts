@@ -90,6 +90,6 @@ export function createSessionStore(context: StoreContext, settings: SettingsStor
     skipMove: () => run?.skipMove(),
     quit: () => run?.quit(),
     retrySave: () => void saveUnsavedSummary(),
-    dismissSummary: () => (state.summary = null),
+    dismissSummary: () => void (state.summary = null),
   };
 }

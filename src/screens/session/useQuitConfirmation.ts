@@ -1,0 +1,30 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useStores } from '../appContext';
+
+interface QuitConfirmation {
+  readonly isVisible: boolean;
+  readonly show: () => void;
+  readonly cancel: () => void;
+}
+
+/** Pauses the session while the confirmation shows. Android back and the iOS gesture also show it. */
+export function useQuitConfirmation(isPaused: boolean): QuitConfirmation {
+  const { session } = useStores();
+  const [request, setRequest] = useState<{ wasPaused: boolean } | null>(null);
+
+  function show(): void {
+    setRequest((current) => current ?? { wasPaused: isPaused });
+    session.pause();
+  }
+
+  function cancel(): void {
+    if (request?.wasPaused === false) session.resume();
+    setRequest(null);
+  }
+
+  usePreventRemove(true, show);
+
+  return { isVisible: request !== null, show, cancel };
+}
