@@ -1,26 +1,35 @@
 import type { RgbaImage } from '../domain/posture/image';
 import type { DetectedLandmarks, Landmark } from '../domain/posture/landmarks';
 import { decodeKeypoint, findPersonCell } from './decodeKeypoint';
-import { parseModelOutputs } from './moveNet';
-import { averagePoses, collectPose, mirrorPose, type Pose } from './pose';
-import { findPersonRegion, getFullRegion, type Region, toImagePixels } from './region';
+import { KEYPOINT_INDEXES, parseModelOutputs } from './moveNet';
+import { averagePoses, createPose, mirrorPose, type Pose } from './pose';
+import { computeTorsoRegion, getFullRegion, type Region, toImagePixels } from './region';
 import { sampleRegion } from './sampleRegion';
 import { selectLandmarks } from './selectLandmarks';
+
+type RunModel = (input: Float32Array) => Promise<readonly Float32Array[]>;
 
 /** The longer side of the image that `detectLandmarks` is designed for. */
 export const DETECTION_SIDE_PX = 768;
 
-const CROP_SCALES = [1, 1.2];
+/** Each crop is placed on the previous result, so the first is wide enough to correct an error. */
+const CROP_SIDES_IN_TORSO_LENGTHS = [4, 3.1, 2.4];
 
-/** The returned function reads `tensors`, so it is valid only until the model's next run. */
-function createKeypointDecoder(
-  tensors: readonly Float32Array[],
-  region: Region,
-): (keypointIndex: number) => Landmark {
+function decodePose(tensors: readonly Float32Array[], region: Region): Pose {
   const outputs = parseModelOutputs(tensors);
   const personCell = findPersonCell(outputs);
-  return (keypointIndex) =>
-    toImagePixels(decodeKeypoint(outputs, personCell, keypointIndex), region);
+  return createPose((side, name) =>
+    toImagePixels(decodeKeypoint(outputs, personCell, KEYPOINT_INDEXES[side][name]), region),
+  );
+}
+
+/** Averages a plain and a mirrored run, so that the direction the person faces has no effect. */
+async function detectPose(runModel: RunModel, image: RgbaImage, region: Region): Promise<Pose> {
+  const { plain, mirrored } = sampleRegion(image, region);
+  // A run overwrites the previous run's outputs, so each is decoded before the next starts.
+  const plainPose = decodePose(await runModel(plain), region);
+  const mirroredPose = decodePose(await runModel(mirrored), region);
+  return averagePoses([plainPose, mirrorPose(mirroredPose, region.centerX)]);
 }
 
 function clampToImage({ x, y, confidence }: Landmark, { widthPx, heightPx }: RgbaImage): Landmark {
@@ -31,30 +40,19 @@ function clampToImage({ x, y, confidence }: Landmark, { widthPx, heightPx }: Rgb
   };
 }
 
-/**
- * Returns the landmarks in pixels of `image`. One run locates the person; the runs on the crop, at
- * each scale both plain and mirrored, are averaged. Runs never overlap.
- */
+/** Returns finite landmarks inside `image`, in its pixels. Calls to `runModel` never overlap. */
 export async function detectLandmarks(
-  runModel: (input: Float32Array) => Promise<readonly Float32Array[]>,
+  runModel: RunModel,
   image: RgbaImage,
 ): Promise<DetectedLandmarks> {
-  const fullRegion = getFullRegion(image);
-  const fullOutputs = await runModel(sampleRegion(image, fullRegion).plain);
-  const personRegion =
-    findPersonRegion(createKeypointDecoder(fullOutputs, fullRegion)) ?? fullRegion;
-
-  const poses: Pose[] = [];
-  for (const scale of CROP_SCALES) {
-    const region = { ...personRegion, sidePx: personRegion.sidePx * scale };
-    const input = sampleRegion(image, region);
-    poses.push(collectPose(createKeypointDecoder(await runModel(input.plain), region)));
-    const mirroredOutputs = await runModel(input.mirrored);
-    const mirroredPose = collectPose(createKeypointDecoder(mirroredOutputs, region));
-    poses.push(mirrorPose(mirroredPose, region.centerX));
+  let pose = await detectPose(runModel, image, getFullRegion(image));
+  const cropPoses: Pose[] = [];
+  for (const sideInTorsoLengths of CROP_SIDES_IN_TORSO_LENGTHS) {
+    pose = await detectPose(runModel, image, computeTorsoRegion(pose, sideInTorsoLengths));
+    cropPoses.push(pose);
   }
 
-  const { ear, shoulder, hip, shoulderSeparationRatio } = selectLandmarks(averagePoses(poses));
+  const { ear, shoulder, hip, shoulderSeparationRatio } = selectLandmarks(averagePoses(cropPoses));
   return {
     ear: clampToImage(ear, image),
     shoulder: clampToImage(shoulder, image),

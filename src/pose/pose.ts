@@ -1,5 +1,4 @@
 import type { Landmark, LandmarkName, Landmarks } from '../domain/posture/landmarks';
-import { KEYPOINT_INDEXES } from './moveNet';
 
 type Side = 'left' | 'right';
 
@@ -13,11 +12,6 @@ export function createPose(getLandmark: (side: Side, name: LandmarkName) => Land
     hip: getLandmark(side, 'hip'),
   });
   return { left: createLandmarks('left'), right: createLandmarks('right') };
-}
-
-/** `getKeypoint` takes an index in COCO keypoint order. */
-export function collectPose(getKeypoint: (index: number) => Landmark): Pose {
-  return createPose((side, name) => getKeypoint(KEYPOINT_INDEXES[side][name]));
 }
 
 /** Reflects `pose` about x = `axisX`, which also exchanges the person's left and right. */
