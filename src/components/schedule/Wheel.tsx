@@ -1,0 +1,91 @@
+import { type ReactElement, useRef } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { SIZES } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { AppText } from '../AppText';
+
+interface WheelProps {
+  readonly label: string;
+  readonly options: readonly string[];
+  /** Only `onSelect` may change it; to show another value, remount the wheel. */
+  readonly selectedIndex: number;
+  readonly onSelect: (index: number) => void;
+}
+
+export const WHEEL_ROW_HEIGHT = SIZES.touchTarget;
+const WHEEL_HEIGHT = 4 * WHEEL_ROW_HEIGHT;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A picker column that selects its middle row. It is set by a drag, a tap or a screen reader. */
+export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): ReactElement {
+  const { isReduceMotionEnabled } = useTheme();
+  const scrollView = useRef<ScrollView>(null);
+
+  function scrollToIndex(index: number, animated: boolean): void {
+    scrollView.current?.scrollTo({ y: index * WHEEL_ROW_HEIGHT, animated });
+  }
+
+  function selectIndex(index: number): void {
+    const clampedIndex = Math.max(0, Math.min(options.length - 1, index));
+    if (clampedIndex !== selectedIndex) onSelect(clampedIndex);
+  }
+
+  function moveSelection(rowCount: number): void {
+    const index = (selectedIndex + rowCount + options.length) % options.length;
+    onSelect(index);
+    scrollToIndex(index, false);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={options[selectedIndex]}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveSelection(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      style={styles.wheel}
+    >
+      <ScrollView
+        ref={scrollView}
+        aria-hidden
+        nestedScrollEnabled
+        scrollsToTop={false}
+        showsVerticalScrollIndicator={false}
+        snapToInterval={WHEEL_ROW_HEIGHT}
+        decelerationRate="fast"
+        scrollEventThrottle={16}
+        contentContainerStyle={styles.content}
+        onContentSizeChange={() => scrollToIndex(selectedIndex, false)}
+        onScroll={({ nativeEvent }) =>
+          selectIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT))
+        }
+      >
+        {options.map((option, index) => (
+          <Pressable
+            key={option}
+            onPress={() => scrollToIndex(index, !isReduceMotionEnabled)}
+            style={styles.row}
+          >
+            <AppText
+              variant={index === selectedIndex ? 'heading' : 'lead'}
+              color={index === selectedIndex ? 'text' : 'secondaryText'}
+              maxScale={1.35}
+            >
+              {option}
+            </AppText>
+          </Pressable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { width: 76, height: WHEEL_HEIGHT },
+  content: { paddingVertical: (WHEEL_HEIGHT - WHEEL_ROW_HEIGHT) / 2 },
+  row: { height: WHEEL_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+});

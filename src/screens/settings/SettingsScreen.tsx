@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+
+import { ActionRow } from '../../components/ActionRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SHORT_DISCLAIMER } from '../../domain/disclaimer';
+import { ReminderGroup } from './ReminderGroup';
+import { ResetGroup } from './ResetGroup';
+import { TestReminderGroup } from './TestReminderGroup';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <ReminderGroup />
+      <TestReminderGroup />
+      <ResetGroup />
+      <RowGroup title="This app" note={SHORT_DISCLAIMER}>
+        <ActionRow icon={Info} title="About" onPress={() => navigation.navigate('About')} />
+      </RowGroup>
+    </Screen>
+  );
+}
