@@ -1,4 +1,5 @@
 import { type ClockStore, createClockStore } from './clockStore';
+import { createDataStore, type DataStore } from './data/dataStore';
 import { createFileCleaner } from './fileCleaner';
 import { type CheckStore, createCheckStore } from './posture/checkStore';
 import { createProgressStore, type ProgressStore } from './progressStore';
@@ -9,6 +10,7 @@ import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import type { StoreContext } from './storeContext';
 import { createTimer } from './timer';
+import { createWeeklyCardStore, type WeeklyCardStore } from './weeklyCardStore';
 
 export interface Stores extends Pick<StoreContext, 'toasts' | 'doNotDisturb' | 'unsavedWork'> {
   readonly clock: ClockStore;
@@ -16,6 +18,8 @@ export interface Stores extends Pick<StoreContext, 'toasts' | 'doNotDisturb' | '
   readonly progress: ProgressStore;
   readonly session: SessionStore;
   readonly reminders: ReminderStore;
+  readonly weeklyCard: WeeklyCardStore;
+  readonly data: DataStore;
   readonly checks: CheckStore;
 }
 
@@ -27,6 +31,8 @@ export function createStores(context: StoreContext): Stores {
   const session = createSessionStore(context, settings);
   const progress = createProgressStore(context, clock, settings);
   const reminders = createReminderStore(context, clock, settings);
+  const weeklyCard = createWeeklyCardStore(context, clock, progress);
+  const data = createDataStore(context, fileCleaner, reminders);
   const checks = createCheckStore(context, fileCleaner);
 
   handleReminderResponses(context, session, reminders);
@@ -43,6 +49,8 @@ export function createStores(context: StoreContext): Stores {
     session,
     progress,
     reminders,
+    weeklyCard,
+    data,
     checks,
   };
 }
