@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.small,
-    paddingHorizontal: SPACING.medium,
+    paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.small,
     borderRadius: RADII.round,
   },

@@ -14,5 +14,5 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: SPACING.small },
-  cell: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });

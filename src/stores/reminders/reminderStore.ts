@@ -3,8 +3,8 @@ import { proxy } from 'valtio/vanilla';
 
 import { formatTime } from '../../domain/formatting';
 import { createSnoozeReminder, TEST_REMINDER } from '../../domain/reminders/createReminder';
-import { isPausedAt } from '../../domain/reminders/pause';
 import { planReminders } from '../../domain/reminders/planReminders';
+import { getReminderStatus, type ReminderStatus } from '../../domain/reminders/reminderStatus';
 import {
   findSnoozeProblem,
   SNOOZE_MINUTES,
@@ -47,16 +47,12 @@ export function createReminderStore(
       .catch((error: unknown) => toasts.showError(errorMessage, error));
   }
 
-  function areRemindersActive(): boolean {
-    const { isOnboarded, settings } = settingsState;
-    return isOnboarded && settings.areRemindersEnabled && state.permission === 'granted';
-  }
-
-  function canRemindNow(): boolean {
+  function getStatus(): ReminderStatus {
+    const { isOnboarded, settings, history } = settingsState;
+    if (!isOnboarded) return 'off';
+    const isPermitted = state.permission === 'granted';
     const now = clock.getLocalNow();
-    const { settings, history } = settingsState;
-    const isSuppressed = isPausedAt(now, settings.pausedUntil) || history.daysOff.has(now.date);
-    return areRemindersActive() && !isSuppressed;
+    return getReminderStatus({ settings, daysOff: history.daysOff, isPermitted, now });
   }
 
   function syncReminders(): Promise<void> {
@@ -65,12 +61,14 @@ export function createReminderStore(
       const { schedule, history, settings } = settingsState;
       const { pausedUntil, isSoundOn } = settings;
       const input = { schedule, daysOff: history.daysOff, pausedUntil, now: clock.getLocalNow() };
+      const status = getStatus();
+      const plan = status === 'off' || status === 'not_permitted' ? [] : planReminders(input);
       const reissuesAll = issuedWithSound !== isSoundOn;
       issuedWithSound = null;
-      await applyReminderPlan(notifications, areRemindersActive() ? planReminders(input) : [], {
+      await applyReminderPlan(notifications, plan, {
         isSoundOn,
         reissuesAll,
-        keepsSnooze: canRemindNow(),
+        keepsSnooze: status === 'active',
       });
       issuedWithSound = isSoundOn;
     });
@@ -78,7 +76,8 @@ export function createReminderStore(
 
   async function scheduleSnooze(slotMinute: number | null): Promise<void> {
     const nowMinute = clock.getLocalNow().minute;
-    const problem = canRemindNow() ? findSnoozeProblem(settingsState.schedule, nowMinute) : 'muted';
+    const problem =
+      getStatus() === 'active' ? findSnoozeProblem(settingsState.schedule, nowMinute) : 'muted';
     if (problem) {
       toasts.showError(SNOOZE_PROBLEM_MESSAGES[problem]);
       return;
