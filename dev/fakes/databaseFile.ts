@@ -10,6 +10,7 @@ import { adaptSqlJsDatabase } from './sqlJsDatabase';
 /** An in-memory SQLite file that outlives its connections. */
 export interface DatabaseFile {
   open: () => SqlDatabase;
+  /** Every page of the file, free pages included. */
   readBytes: () => Uint8Array;
   /** Replaces the file. No connection may be open. */
   writeBytes: (bytes: Uint8Array) => void;
@@ -34,13 +35,7 @@ export async function createDatabaseFile(faults: FaultInjector): Promise<Databas
         close: () => undefined,
       };
     },
-    readBytes() {
-      // `export` reopens the connection, which resets its PRAGMAs.
-      const secureDelete = Number(database.exec('PRAGMA secure_delete')[0]?.values[0]?.[0]);
-      const bytes = database.export();
-      database.exec(`PRAGMA secure_delete = ${secureDelete}`);
-      return bytes;
-    },
+    readBytes: () => database.export(),
     writeBytes(bytes) {
       database.close();
       database = new sqlJs.Database(bytes.slice());
