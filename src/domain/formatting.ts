@@ -9,8 +9,12 @@ const DATE_PATTERNS = {
   weekday: 'EEEE',
   /** 15 Jan */
   dayMonth: 'd MMM',
+  /** 15 Jan 2027 */
+  dayMonthYear: 'd MMM yyyy',
   /** Fri 15 Jan */
   short: 'EEE d MMM',
+  /** Fri 15 Jan 2027 */
+  shortWithYear: 'EEE d MMM yyyy',
   /** Friday 15 Jan */
   medium: 'EEEE d MMM',
   /** Friday 15 January */
