@@ -1,6 +1,7 @@
 import { type ClockStore, createClockStore } from './clockStore';
 import { createDataStore, type DataStore } from './data/dataStore';
 import { createFileCleaner } from './fileCleaner';
+import { createHistoryStore, type HistoryStore } from './history/historyStore';
 import { type CheckStore, createCheckStore } from './posture/checkStore';
 import { createProgressStore, type ProgressStore } from './progressStore';
 import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
@@ -21,6 +22,7 @@ export interface Stores extends Pick<StoreContext, 'toasts' | 'doNotDisturb' | '
   readonly weeklyCard: WeeklyCardStore;
   readonly data: DataStore;
   readonly checks: CheckStore;
+  readonly history: HistoryStore;
 }
 
 export function createStores(context: StoreContext): Stores {
@@ -34,6 +36,7 @@ export function createStores(context: StoreContext): Stores {
   const weeklyCard = createWeeklyCardStore(context, clock, progress);
   const data = createDataStore(context, fileCleaner, reminders);
   const checks = createCheckStore(context, fileCleaner);
+  const history = createHistoryStore(context, clock, progress, checks);
 
   handleReminderResponses(context, session, reminders);
   reloadOnTimeZoneChange(context, clock);
@@ -52,5 +55,6 @@ export function createStores(context: StoreContext): Stores {
     weeklyCard,
     data,
     checks,
+    history,
   };
 }

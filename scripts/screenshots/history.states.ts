@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+
+import { buildCheck } from '../../dev/scenarios/records';
+import { listDates } from '../../src/domain/calendar';
+import { isCheckDate } from '../../src/domain/posture/checkDays';
+import { failNextWrite, pressButton } from '../browser/previewPage';
+import { defineState } from './defineState';
+
+const CHECK_DATES = listDates('2026-12-21', 26).filter(isCheckDate);
+
+async function openSessions(page: Page): Promise<void> {
+  await pressButton(page, 'History');
+}
+
+async function selectTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+async function openChecks(page: Page): Promise<void> {
+  await openSessions(page);
+  await selectTab(page, 'Posture checks');
+}
+
+async function requestDeletion(page: Page, name: RegExp): Promise<void> {
+  await pressButton(page, 'Edit list');
+  await page.getByRole('button', { name }).first().click();
+}
+
+/** Declares the trend of one check for each of `scores`, on the latest check days. */
+function defineTrendState(name: string, scores: readonly number[]): void {
+  const rows = CHECK_DATES.slice(-scores.length).map((date, index) => {
+    const { id, capturedAt, ear, shoulder, hip, letter, score } = buildCheck(date, scores[index]);
+    const landmarks = JSON.stringify({ ear, shoulder, hip });
+    return [id, capturedAt, date, landmarks, score, letter];
+  });
+  defineState(name, { scenario: 'onboarded' }, async (page) => {
+    await page.evaluate((parameters) => {
+      const sql =
+        'INSERT INTO posture_checks VALUES (?, ?, ?, NULL, 900, 1200, 0, ?, 0, 0, 0, ?, ?)';
+      window.preview.phone.openDatabase().runBatch(sql, parameters);
+    }, rows);
+    await openChecks(page);
+  });
+}
+
+async function openDaysOff(page: Page): Promise<void> {
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Days off/);
+}
+
+defineState('history-sessions', {}, openSessions);
+defineState('history-sessions-empty', { scenario: 'onboarded' }, openSessions);
+defineState('history-sessions-ten-years', { scenario: 'ten-years' }, openSessions);
+
+defineState('history-sessions-past-month', {}, async (page) => {
+  await openSessions(page);
+  await pressButton(page, 'Previous month');
+});
+
+defineState('history-sessions-editing', {}, async (page) => {
+  await openSessions(page);
+  await pressButton(page, 'Edit list');
+});
+
+defineState('history-sessions-swiped', {}, async (page) => {
+  await openSessions(page);
+  await page.getByRole('listitem').first().hover();
+  const box = await page.getByRole('listitem').first().boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(40, box?.y ?? 0, { steps: 12 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: /^Delete the/ }).waitFor();
+});
+
+defineState('history-delete-session', { now: '2027-01-15T10:00' }, async (page) => {
+  await openSessions(page);
+  await requestDeletion(page, /^Delete the/);
+});
+
+defineState('history-delete-failed', {}, async (page) => {
+  await openSessions(page);
+  await requestDeletion(page, /^Delete the/);
+  await failNextWrite(page);
+  await pressButton(page, 'Delete session');
+});
+
+defineState('history-checks', {}, openChecks);
+defineState('history-checks-empty', { scenario: 'onboarded', now: '2027-01-13T10:00' }, openChecks);
+defineState('history-checks-empty-open', { scenario: 'onboarded' }, openChecks);
+
+defineState('history-checks-editing', {}, async (page) => {
+  await openChecks(page);
+  await pressButton(page, 'Edit list');
+});
+
+defineState('history-checks-ten-years', { scenario: 'ten-years' }, async (page) => {
+  await openChecks(page);
+  await selectTab(page, 'All');
+});
+
+defineState('history-delete-check', {}, async (page) => {
+  await openChecks(page);
+  await requestDeletion(page, /^Delete the check/);
+});
+
+defineTrendState('history-trend-one-check', [64]);
+defineTrendState('history-trend-two-checks', [58, 72]);
+defineTrendState('history-trend-flat', [80, 80, 80, 80]);
+defineTrendState('history-trend-low', [34, 41, 28, 25]);
+defineTrendState('history-trend-extremes', [0, 55, 0, 100]);
+
+defineState('days-off-empty', {}, openDaysOff);
+
+defineState('days-off-planned', {}, async (page) => {
+  await openDaysOff(page);
+  for (const day of [5, 19, 22, 25, 26]) {
+    await page.getByRole('checkbox', { name: ` ${day} January` }).click();
+  }
+});

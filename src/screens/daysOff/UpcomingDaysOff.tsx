@@ -1,0 +1,42 @@
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import type { ReactElement } from 'react';
+
+import { ActionRow } from '../../components/ActionRow';
+import { RowContent } from '../../components/RowContent';
+import { RowGroup } from '../../components/RowGroup';
+import type { LocalDate } from '../../domain/calendar';
+import { formatCount, formatDate } from '../../domain/formatting';
+import { isSameYear } from '../../domain/months';
+import type { DayOffPeriod } from '../../domain/schedule/daysOff';
+
+interface UpcomingDaysOffProps {
+  readonly periods: readonly DayOffPeriod[];
+  readonly today: LocalDate;
+  /** Receives the first date of the pressed period. */
+  readonly onSelect: (date: LocalDate) => void;
+}
+
+function formatPeriod({ firstDate, lastDate }: DayOffPeriod, today: LocalDate): string {
+  const last = formatDate(lastDate, isSameYear(lastDate, today) ? 'short' : 'shortWithYear');
+  return firstDate === lastDate ? last : `${formatDate(firstDate, 'short')} – ${last}`;
+}
+
+export function UpcomingDaysOff({ periods, today, onSelect }: UpcomingDaysOffProps): ReactElement {
+  return (
+    <RowGroup title="Coming up">
+      {periods.length === 0 && (
+        <RowContent icon={TreePalm} title="No days off planned" color="secondaryText" />
+      )}
+      {periods.map((period) => (
+        <ActionRow
+          key={period.firstDate}
+          icon={TreePalm}
+          title={formatPeriod(period, today)}
+          value={formatCount(period.dayCount, 'day')}
+          hasChevron={false}
+          onPress={() => onSelect(period.firstDate)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
