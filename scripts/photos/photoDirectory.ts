@@ -16,7 +16,7 @@ export function getDirectoryArgument(scriptName: string): string {
   if (!argument || extraArguments.length > 0) {
     throw new Error(`Usage: npm run ${scriptName} -- <directory>`);
   }
-  const directory = path.resolve(process.env.INIT_CWD ?? '', argument);
+  const directory = path.resolve(String(process.env.INIT_CWD ?? ''), argument);
   const stats = statSync(directory, { throwIfNoEntry: false });
   if (!stats) throw new Error(`The directory ${directory} does not exist.`);
   if (!stats.isDirectory()) throw new Error(`${directory} is not a directory.`);
