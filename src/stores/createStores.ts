@@ -2,7 +2,14 @@ import { type ClockStore, createClockStore } from './clockStore';
 import { createDataStore, type DataStore } from './data/dataStore';
 import { createFileCleaner } from './fileCleaner';
 import { createHistoryStore, type HistoryStore } from './history/historyStore';
+import {
+  type CameraPermissionStore,
+  createCameraPermissionStore,
+} from './posture/cameraPermissionStore';
+import { type CaptureStore, createCaptureStore } from './posture/captureStore';
+import { type CheckDetailStore, createCheckDetailStore } from './posture/checkDetailStore';
 import { type CheckStore, createCheckStore } from './posture/checkStore';
+import { createGradingStore, type GradingStore } from './posture/gradingStore';
 import { createProgressStore, type ProgressStore } from './progressStore';
 import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
 import { handleReminderResponses } from './reminders/handleReminderResponses';
@@ -22,6 +29,10 @@ export interface Stores extends Pick<StoreContext, 'toasts' | 'doNotDisturb' | '
   readonly weeklyCard: WeeklyCardStore;
   readonly data: DataStore;
   readonly checks: CheckStore;
+  readonly checkDetail: CheckDetailStore;
+  readonly grading: GradingStore;
+  readonly capture: CaptureStore;
+  readonly cameraPermission: CameraPermissionStore;
   readonly history: HistoryStore;
 }
 
@@ -36,6 +47,10 @@ export function createStores(context: StoreContext): Stores {
   const weeklyCard = createWeeklyCardStore(context, clock, progress);
   const data = createDataStore(context, fileCleaner, reminders);
   const checks = createCheckStore(context, fileCleaner);
+  const checkDetail = createCheckDetailStore(context, checks);
+  const grading = createGradingStore(context, fileCleaner);
+  const capture = createCaptureStore(context, fileCleaner, settings, grading);
+  const cameraPermission = createCameraPermissionStore(context);
   const history = createHistoryStore(context, clock, progress, checks);
 
   handleReminderResponses(context, session, reminders);
@@ -55,6 +70,10 @@ export function createStores(context: StoreContext): Stores {
     weeklyCard,
     data,
     checks,
+    checkDetail,
+    grading,
+    capture,
+    cameraPermission,
     history,
   };
 }

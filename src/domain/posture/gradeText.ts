@@ -1,0 +1,26 @@
+import { formatRelativeDate } from '../formatting';
+import { type Grade, MAX_SCORE } from './grade';
+import type { PostureCheck } from './postureCheck';
+import { describeScoreChange, getScoreDirection } from './scoreChange';
+
+export type DatedScore = Pick<PostureCheck, 'localDate' | 'score'>;
+
+/** Returns "About the same as Monday" or "Up 8 points since Fri 8 Jan". */
+export function describeChangeSince(previous: DatedScore | null, current: DatedScore): string {
+  if (previous === null) return 'Your starting point';
+  const preposition = getScoreDirection(previous.score, current.score) === 'same' ? 'as' : 'since';
+  const day = formatRelativeDate(previous.localDate, current.localDate);
+  return `${describeScoreChange(previous.score, current.score)} ${preposition} ${day}`;
+}
+
+/** Names the angle that costs more points, with one tip. A tie names the head. */
+export function getPostureTip({ headAngleDeg, trunkAngleDeg, score }: Grade): string {
+  if (score === MAX_SCORE) return 'Ear, shoulder and hip line up. Remember how this feels.';
+  return headAngleDeg >= trunkAngleDeg
+    ? 'Your head angle has the most to gain. Try gliding your chin back, eyes level.'
+    : 'Your trunk angle has the most to gain. Try standing tall, ribs over hips.';
+}
+
+export function formatAngle(angleDeg: number): string {
+  return `${angleDeg.toFixed(1)}°`;
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+
+import { AppText } from '../../components/AppText';
+import type { FrameSize } from '../../domain/posture/viewport';
+import { RADII } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { useServices, useStores } from '../appContext';
+import { FigureOutline } from './FigureOutline';
+import { LevelIndicator } from './LevelIndicator';
+
+/** The digits' size as a share of the preview's width, so that they can be read from 2 m. */
+const DIGIT_WIDTH_FRACTION = 0.68;
+
+/** The camera and its sensor run while this is mounted. */
+export function Viewfinder({ width, height }: FrameSize): ReactElement {
+  const { colors } = useTheme();
+  const { CameraPreview } = useServices();
+  const { capture } = useStores();
+  const { facing, remainingSec } = useSnapshot(capture.state);
+  const digitSize = Math.max(width * DIGIT_WIDTH_FRACTION, 1);
+
+  useEffect(() => capture.connectCamera(facing), [capture, facing]);
+
+  return (
+    <View style={[styles.viewfinder, { width, height, backgroundColor: colors.surface }]}>
+      <CameraPreview
+        facing={facing}
+        onReady={capture.handleCameraReady}
+        onError={capture.handleCameraError}
+      />
+      <FigureOutline />
+      {remainingSec !== null && (
+        <View
+          accessible
+          role="timer"
+          aria-label={`Photo in ${remainingSec}`}
+          style={[StyleSheet.absoluteFill, styles.countdown, { backgroundColor: colors.scrim }]}
+        >
+          <AppText variant="numeral" style={{ fontSize: digitSize, lineHeight: digitSize * 1.2 }}>
+            {remainingSec}
+          </AppText>
+        </View>
+      )}
+      <LevelIndicator />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: { borderRadius: RADII.card, overflow: 'hidden' },
+  countdown: { alignItems: 'center', justifyContent: 'center' },
+});

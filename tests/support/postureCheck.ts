@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+
+import type { FakePhone } from '../../dev/fakes/fakePhone';
+import { makeModelUnavailable } from '../../dev/fakes/poseModelFaults';
+import type { PhoneOptions } from './createPhone';
+import { actOnPhone, advanceSeconds, pressButton, renderApp } from './renderApp';
+
+export const MONDAY_MORNING = '2027-03-08T10:00';
+
+/** Goes from Home through the guide to the camera. */
+export async function openCamera() {
+  await pressButton(/^Posture check/);
+  await pressButton('Take photo');
+}
+
+/** Goes from the camera to Grading, and waits until detection ends. */
+export async function takePhoto(phone: FakePhone) {
+  await pressButton('Take photo');
+  await advanceSeconds(phone, 10);
+  while (screen.queryByText('Finding ear, shoulder and hip')) await actOnPhone();
+}
+
+export async function movePoint(name: string, direction: string, stepCount: number) {
+  for (let step = 0; step < stepCount; step++) await pressButton(`Move ${name} ${direction}`);
+}
+
+/** Confirms the points where they start, which scores 100. */
+export async function confirmPoints() {
+  for (const name of ['ear', 'shoulder', 'hip']) await pressButton(`Confirm ${name}`);
+}
+
+/** Opens Grading on a Monday. By default there is no model, so the points must be placed. */
+export async function renderGrading(options: PhoneOptions = {}) {
+  const phone = await renderApp({ now: MONDAY_MORNING, prepare: makeModelUnavailable, ...options });
+  await openCamera();
+  await takePhoto(phone);
+  return phone;
+}
