@@ -2,12 +2,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 
+import { AboutScreen } from '../screens/about/AboutScreen';
 import { useStores } from '../screens/appContext';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { DaysOffScreen } from '../screens/daysOff/DaysOffScreen';
 import { GradingScreen } from '../screens/grading/GradingScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { DisclaimerScreen } from '../screens/onboarding/DisclaimerScreen';
+import { ScheduleScreen } from '../screens/onboarding/ScheduleScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { PostureDetailScreen } from '../screens/postureDetail/PostureDetailScreen';
 import { SessionScreen } from '../screens/session/SessionScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -29,9 +33,14 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="PostureDetail" component={PostureDetailScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DaysOff" component={DaysOffScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
         </>
       ) : (
-        <Stack.Screen name="Onboarding" component={HomeScreen} />
+        <>
+          <Stack.Screen name="Onboarding" component={WelcomeScreen} />
+          <Stack.Screen name="OnboardingDisclaimer" component={DisclaimerScreen} />
+          <Stack.Screen name="OnboardingSchedule" component={ScheduleScreen} />
+        </>
       )}
     </Stack.Navigator>
   );

@@ -3,6 +3,8 @@ import type { LocalDate } from '../domain/calendar';
 // React Navigation requires a type alias here, because an interface has no index signature.
 export type RootStackParamList = {
   Onboarding: undefined;
+  OnboardingDisclaimer: undefined;
+  OnboardingSchedule: undefined;
   Home: undefined;
   /** Opened by `useOpenSession` only; the session store holds the slot. */
   Session: undefined;

@@ -2,6 +2,7 @@ import { type ClockStore, createClockStore } from './clockStore';
 import { createDataStore, type DataStore } from './data/dataStore';
 import { createFileCleaner } from './fileCleaner';
 import { createHistoryStore, type HistoryStore } from './history/historyStore';
+import { createOnboardingStore, type OnboardingStore } from './onboardingStore';
 import {
   type CameraPermissionStore,
   createCameraPermissionStore,
@@ -28,6 +29,7 @@ export interface Stores extends Pick<StoreContext, 'toasts' | 'doNotDisturb' | '
   readonly reminders: ReminderStore;
   readonly weeklyCard: WeeklyCardStore;
   readonly data: DataStore;
+  readonly onboarding: OnboardingStore;
   readonly checks: CheckStore;
   readonly checkDetail: CheckDetailStore;
   readonly grading: GradingStore;
@@ -46,6 +48,7 @@ export function createStores(context: StoreContext): Stores {
   const reminders = createReminderStore(context, clock, settings);
   const weeklyCard = createWeeklyCardStore(context, clock, progress);
   const data = createDataStore(context, fileCleaner, reminders);
+  const onboarding = createOnboardingStore(settings, reminders);
   const checks = createCheckStore(context, fileCleaner);
   const checkDetail = createCheckDetailStore(context, checks);
   const grading = createGradingStore(context, fileCleaner);
@@ -69,6 +72,7 @@ export function createStores(context: StoreContext): Stores {
     reminders,
     weeklyCard,
     data,
+    onboarding,
     checks,
     checkDetail,
     grading,

@@ -40,6 +40,7 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
   return (
     <View
       accessible
+      // On iOS, role="slider" does not set the adjustable trait.
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={options[selectedIndex]}
@@ -51,7 +52,8 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
     >
       <ScrollView
         ref={scrollView}
-        aria-hidden
+        accessibilityElementsHidden
+        importantForAccessibility="no-hide-descendants"
         nestedScrollEnabled
         scrollsToTop={false}
         showsVerticalScrollIndicator={false}
@@ -67,6 +69,7 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
         {options.map((option, index) => (
           <Pressable
             key={option}
+            focusable={false}
             onPress={() => scrollToIndex(index, !isReduceMotionEnabled)}
             style={styles.row}
           >
