@@ -1,13 +1,167 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderApp } from '../support/renderApp';
+import { SAFETY_NOTE, SHORT_DISCLAIMER } from '../../src/domain/disclaimer';
+import { type PhoneOptions, readStorage } from '../support/createPhone';
+import { actOnPhone, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { listCheckedNames, toggleWeekdays } from '../support/workHours';
 
-it('cancels every reminder when reminders are turned off', async () => {
-  const phone = await renderApp();
+async function openSettings(options?: PhoneOptions) {
+  const phone = await renderApp(options);
   await pressButton('Settings');
+  return phone;
+}
 
-  await pressControl('switch', 'Reminders');
+function withPermission(status): PhoneOptions {
+  return { prepare: (phone) => phone.notifications.setPermission(status) };
+}
 
-  expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
-  expect(phone.notifications.listPending()).toEqual([]);
+describe('the Reminders switch', () => {
+  it('cancels every reminder when it is turned off', async () => {
+    const phone = await openSettings();
+
+    await pressControl('switch', 'Reminders');
+
+    expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
+    expect(phone.notifications.listPending()).toEqual([]);
+  });
+
+  it('asks for permission and schedules reminders when it is turned on', async () => {
+    const settings = { areRemindersEnabled: false };
+    const phone = await openSettings({ settings, ...withPermission('requestable') });
+
+    await pressControl('switch', 'Reminders');
+
+    expect(phone.notifications.listPending()).toHaveLength(50);
+  });
+
+  it('stays on and shows an error when the write fails', async () => {
+    const phone = await openSettings();
+    phone.faults.failNextWrite();
+
+    await pressControl('switch', 'Reminders');
+
+    expect(screen.getByRole('switch', { name: 'Reminders' })).toBeChecked();
+    expect(screen.getByText("Couldn't save that. Please try again.")).toBeOnTheScreen();
+  });
+});
+
+describe('notification permission', () => {
+  it('links to the system settings when notifications are blocked', async () => {
+    const phone = await openSettings(withPermission('denied'));
+
+    await pressButton(/^Notifications are blocked/);
+
+    expect(phone.system.getOpenSettingsCount()).toBe(1);
+  });
+
+  it('removes the link when the user returns with the permission', async () => {
+    const phone = await openSettings(withPermission('denied'));
+
+    await actOnPhone(() => {
+      phone.system.setVisibility('background');
+      phone.notifications.setPermission('granted');
+      phone.system.setVisibility('foreground');
+    });
+
+    expect(screen.queryByRole('button', { name: /^Notifications are blocked/ })).toBeNull();
+  });
+
+  it('offers the prompt again while the phone can still show it', async () => {
+    const phone = await openSettings(withPermission('requestable'));
+
+    await pressButton(/^Allow notifications/);
+
+    expect(phone.notifications.isGranted()).toBe(true);
+  });
+});
+
+describe('workdays', () => {
+  it('saves a change at once, in ascending order', async () => {
+    const phone = await openSettings({ schedule: { workdays: [3, 5] } });
+
+    await toggleWeekdays('Monday');
+
+    expect(readStorage(phone).schedule.listVersions().at(-1).workdays).toEqual([1, 3, 5]);
+  });
+
+  it('schedules 10 daily reminders for all seven days', async () => {
+    const phone = await openSettings();
+
+    await toggleWeekdays('Saturday', 'Sunday');
+
+    const kinds = phone.notifications.listPending().map(({ trigger }) => trigger.kind);
+    expect(kinds).toEqual(Array(10).fill('daily'));
+  });
+
+  it('refuses to remove the last workday', async () => {
+    await openSettings({ schedule: { workdays: [3] } });
+
+    await toggleWeekdays('Wednesday');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Pick at least one workday');
+    expect(listCheckedNames('checkbox')).toEqual(['Wednesday']);
+  });
+
+  it('removes the refusal at the next valid change', async () => {
+    await openSettings({ schedule: { workdays: [3] } });
+
+    await toggleWeekdays('Wednesday', 'Thursday');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('the Days off row', () => {
+  it.each([
+    { daysOff: ['2027-03-01'], expected: 'None' },
+    { daysOff: ['2027-03-01', '2027-03-02', '2027-04-09'], expected: '2 upcoming' },
+  ])('counts from 2 March onward: $daysOff is $expected', async ({ daysOff, expected }) => {
+    await openSettings({ now: '2027-03-02T09:00', daysOff });
+
+    expect(screen.getByRole('button', { name: `Days off, ${expected}` })).toBeOnTheScreen();
+  });
+});
+
+describe('the test reminder', () => {
+  it('is delivered at once', async () => {
+    const phone = await openSettings();
+
+    await pressButton('Send a test reminder');
+
+    expect(phone.notifications.listDelivered()).toMatchObject([{ title: 'Reminders are working' }]);
+  });
+
+  it('is replaced by an explanation when notifications are blocked', async () => {
+    await openSettings(withPermission('denied'));
+
+    await pressButton('Send a test reminder');
+
+    expect(screen.getByText(/^Notifications are off\. Allow them/)).toBeOnTheScreen();
+  });
+});
+
+describe('resets', () => {
+  it('reissues every reminder silently when Sound is turned off', async () => {
+    const phone = await openSettings();
+
+    await pressControl('switch', 'Sound');
+
+    const sounds = phone.notifications.listPending().map(({ isSoundOn }) => isSoundOn);
+    expect(sounds).toEqual(Array(50).fill(false));
+  });
+
+  it('saves Seated moves', async () => {
+    const phone = await openSettings();
+
+    await pressControl('switch', 'Seated moves');
+
+    expect(screen.getByRole('switch', { name: 'Seated moves' })).toBeChecked();
+    expect(readStorage(phone).settings.load().usesSeatedMoves).toBe(true);
+  });
+});
+
+it.each([SAFETY_NOTE, SHORT_DISCLAIMER])('shows "%s"', async (text) => {
+  await openSettings();
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -14,13 +14,16 @@ interface WheelProps {
 }
 
 export const WHEEL_ROW_HEIGHT = SIZES.touchTarget;
-const WHEEL_HEIGHT = 4 * WHEEL_ROW_HEIGHT;
+/** Below this height a wheel shows three rows instead of five, to leave room for what follows. */
+const TALL_WINDOW_HEIGHT = 720;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A picker column that selects its middle row. It is set by a drag, a tap or a screen reader. */
 export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): ReactElement {
   const { isReduceMotionEnabled } = useTheme();
   const scrollView = useRef<ScrollView>(null);
+  const visibleRowCount = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? 5 : 3;
+  const height = visibleRowCount * WHEEL_ROW_HEIGHT;
 
   function scrollToIndex(index: number, animated: boolean): void {
     scrollView.current?.scrollTo({ y: index * WHEEL_ROW_HEIGHT, animated });
@@ -48,7 +51,7 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
       onAccessibilityAction={({ nativeEvent }) =>
         moveSelection(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
-      style={styles.wheel}
+      style={[styles.wheel, { height }]}
     >
       <ScrollView
         ref={scrollView}
@@ -60,7 +63,7 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
         snapToInterval={WHEEL_ROW_HEIGHT}
         decelerationRate="fast"
         scrollEventThrottle={16}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingVertical: (height - WHEEL_ROW_HEIGHT) / 2 }}
         onContentSizeChange={() => scrollToIndex(selectedIndex, false)}
         onScroll={({ nativeEvent }) =>
           selectIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT))
@@ -77,6 +80,8 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
               variant={index === selectedIndex ? 'heading' : 'lead'}
               color={index === selectedIndex ? 'text' : 'secondaryText'}
               maxScale={1.35}
+              isCentered
+              style={styles.option}
             >
               {option}
             </AppText>
@@ -88,7 +93,7 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
 }
 
 const styles = StyleSheet.create({
-  wheel: { width: 76, height: WHEEL_HEIGHT },
-  content: { paddingVertical: (WHEEL_HEIGHT - WHEEL_ROW_HEIGHT) / 2 },
-  row: { height: WHEEL_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  wheel: { width: 76 },
+  row: { height: WHEEL_ROW_HEIGHT },
+  option: { lineHeight: WHEEL_ROW_HEIGHT },
 });

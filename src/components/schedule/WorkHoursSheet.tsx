@@ -24,8 +24,8 @@ interface WorkHoursSheetProps {
   readonly onClose: () => void;
 }
 
-/** Reserves space for the times, so that the wheels do not move when the number of times changes. */
-const BODY_HEIGHT_RATIO = 0.68;
+/** Keeps the sheet at full height, so that the wheels stay in position when the content changes. */
+const BODY_HEIGHT_RATIO = 0.72;
 
 /** Edits a draft of the start, the end and the interval, and previews the resulting times. */
 export function WorkHoursSheet({

@@ -6,7 +6,6 @@ import { useSnapshot } from 'valtio';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FigurePortrait } from '../../components/figure/FigurePortrait';
-import { useIllustrationSize } from '../../components/figure/useIllustrationSize';
 import { Screen } from '../../components/Screen';
 import { DISCLAIMER, SAFETY_NOTE } from '../../domain/disclaimer';
 import { SPACING } from '../../theme/metrics';
@@ -14,21 +13,28 @@ import { useStores } from '../appContext';
 import { AcknowledgementCheckbox } from './AcknowledgementCheckbox';
 import { StepHeader } from './StepHeader';
 import { StepIntro } from './StepIntro';
+import { useStepIllustrationSize } from './useStepIllustrationSize';
 
 export function DisclaimerScreen(): ReactElement {
   const navigation = useNavigation();
   const { onboarding } = useStores();
   const { isDisclaimerAcknowledged } = useSnapshot(onboarding.state);
-  const size = useIllustrationSize(270);
+  const size = useStepIllustrationSize(270, 500);
   return (
     <Screen
       header={<StepHeader stepNumber={2} />}
       footer={
-        <Button
-          label="Continue"
-          isDisabled={!isDisclaimerAcknowledged}
-          onPress={() => navigation.navigate('OnboardingSchedule')}
-        />
+        <>
+          <AcknowledgementCheckbox
+            isChecked={isDisclaimerAcknowledged}
+            onChange={onboarding.setDisclaimerAcknowledged}
+          />
+          <Button
+            label="Continue"
+            isDisabled={!isDisclaimerAcknowledged}
+            onPress={() => navigation.navigate('OnboardingSchedule')}
+          />
+        </>
       }
     >
       <StepIntro
@@ -40,16 +46,12 @@ export function DisclaimerScreen(): ReactElement {
             badge={{ icon: Heart, color: 'accentText', fill: 'surface' }}
           />
         }
-        title="A habit, not a doctor"
+        title="Before you start"
         message={DISCLAIMER}
       />
       <AppText variant="bodyStrong" style={{ marginBottom: SPACING.small }}>
         {SAFETY_NOTE}
       </AppText>
-      <AcknowledgementCheckbox
-        isChecked={isDisclaimerAcknowledged}
-        onChange={onboarding.setDisclaimerAcknowledged}
-      />
     </Screen>
   );
 }

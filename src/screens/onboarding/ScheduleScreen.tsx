@@ -6,6 +6,7 @@ import { useSnapshot } from 'valtio';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FigurePortrait } from '../../components/figure/FigurePortrait';
+import { useIllustrationSize } from '../../components/figure/useIllustrationSize';
 import { RowGroup } from '../../components/RowGroup';
 import { SlotTimes } from '../../components/schedule/SlotTimes';
 import { WorkdayPicker } from '../../components/schedule/WorkdayPicker';
@@ -21,6 +22,7 @@ import { StepHeader } from './StepHeader';
 
 export function ScheduleScreen(): ReactElement {
   const { hasLargeText } = useTheme();
+  const size = useIllustrationSize(140);
   const formatTime = useTimeFormatter();
   const { feedback } = useServices();
   const { onboarding } = useStores();
@@ -47,7 +49,7 @@ export function ScheduleScreen(): ReactElement {
       <View style={styles.intro}>
         <View style={styles.texts}>
           <AppText role="heading" variant="title">
-            Your working week
+            Find your rhythm
           </AppText>
           <AppText color="secondaryText">
             {`A reminder every ${intervalMinutes} minutes between ${formatTime(startMinute)} and ${formatTime(endMinute)}.`}
@@ -57,7 +59,7 @@ export function ScheduleScreen(): ReactElement {
           <FigurePortrait
             pose="standing"
             disc="sky"
-            size={132}
+            size={size}
             badge={{ icon: Bell, color: 'onPrimary', fill: 'primary' }}
           />
         )}
@@ -77,7 +79,7 @@ export function ScheduleScreen(): ReactElement {
       <View style={styles.note}>
         <IconLine
           icon={Bell}
-          text="Next, your phone asks to allow notifications. They are how reminders reach you, and we send nothing else."
+          text="Your phone will ask to allow notifications. They are used only for these reminders."
         />
       </View>
     </Screen>

@@ -2,22 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { DeskScene } from '../../components/figure/DeskScene';
-import { useIllustrationSize } from '../../components/figure/useIllustrationSize';
 import { Screen } from '../../components/Screen';
 import { DEFAULT_SCHEDULE } from '../../domain/schedule/schedule';
 import { SPACING } from '../../theme/metrics';
 import { IconLine } from './IconLine';
 import { StepHeader } from './StepHeader';
 import { StepIntro } from './StepIntro';
+import { useStepIllustrationSize } from './useStepIllustrationSize';
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
-  const size = Math.min(useIllustrationSize(340), width - 2 * SPACING.margin);
+  const size = useStepIllustrationSize(340, 430);
   return (
     <Screen
       header={<StepHeader stepNumber={1} />}

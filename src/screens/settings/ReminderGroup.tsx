@@ -53,7 +53,7 @@ export function ReminderGroup(): ReactElement {
           icon={BellOff}
           color="accentText"
           title="Notifications are blocked"
-          description="Open your phone's settings to allow them."
+          description="Allow them in your phone's settings"
           onPress={system.openSettings}
         />
       )}
@@ -62,13 +62,13 @@ export function ReminderGroup(): ReactElement {
           icon={BellOff}
           color="accentText"
           title="Allow notifications"
-          description="Reminders can't reach you without them."
+          description="Reminders need them to reach you"
           onPress={() => void reminders.requestPermission()}
         />
       )}
       <WorkdayPicker
         workdays={schedule.workdays}
-        showsProblem={isWorkdayChangeRefused}
+        showsProblem={isWorkdayChangeRefused && schedule.workdays.length === 1}
         feedback={feedback}
         onChange={saveWorkdays}
       />

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 
 import { ActionRow } from '../../components/ActionRow';
+import { RowContent } from '../../components/RowContent';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -18,7 +20,8 @@ export function SettingsScreen(): ReactElement {
       <ReminderGroup />
       <TestReminderGroup />
       <ResetGroup />
-      <RowGroup title="This app" note={SHORT_DISCLAIMER}>
+      <RowGroup title="This app">
+        <RowContent icon={Stethoscope} title="Posture grades" description={SHORT_DISCLAIMER} />
         <ActionRow icon={Info} title="About" onPress={() => navigation.navigate('About')} />
       </RowGroup>
     </Screen>
