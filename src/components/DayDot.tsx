@@ -15,6 +15,8 @@ interface DayDotProps {
   /** Replaces the check mark of a done day and the dash of a missed day. */
   readonly text?: string;
   readonly size?: number;
+  /** Multiplies the size of the dot and of its content. */
+  readonly scale?: number;
 }
 
 /** Each status has its own shape, so color is never the only signal. */
@@ -31,20 +33,23 @@ function getDotStyle(status: DayStatus, colors: Colors): ViewStyle {
   }
 }
 
-export function DayDot({ status, text, size = 34 }: DayDotProps): ReactElement {
+export function DayDot({ status, text, size = 34, scale = 1 }: DayDotProps): ReactElement {
   const { colors } = useTheme();
+  const side = size * scale;
   const color = status === 'done' ? 'onSuccess' : 'text';
   return (
-    <View style={[styles.dot, { width: size, height: size }, getDotStyle(status, colors)]}>
+    <View style={[styles.dot, { width: side, height: side }, getDotStyle(status, colors)]}>
       {text !== undefined && (
-        <AppText variant="captionStrong" color={color} maxScale={1.2}>
+        <AppText variant="captionStrong" color={color} maxScale={1.2 * scale}>
           {text}
         </AppText>
       )}
       {text === undefined && status === 'done' && (
-        <Icon icon={Check} color={color} size={16} strokeWidth={2.5} />
+        <Icon icon={Check} color={color} size={16 * scale} strokeWidth={2.5} />
       )}
-      {text === undefined && status === 'missed' && <Icon icon={Minus} color={color} size={14} />}
+      {text === undefined && status === 'missed' && (
+        <Icon icon={Minus} color={color} size={14 * scale} />
+      )}
     </View>
   );
 }

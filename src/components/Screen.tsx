@@ -35,6 +35,8 @@ export function Screen({
       ) : (
         <ScrollView
           alwaysBounceVertical={false}
+          // Otherwise this view consumes the first tap in a sheet that has the keyboard open.
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
             { paddingBottom: footer ? SPACING.tiny : bottomPadding },

@@ -13,9 +13,10 @@ interface WeekDotsProps {
   readonly days: readonly DayStat[];
   /** Shows each done day's count instead of a check mark. */
   readonly showsCounts?: boolean;
+  readonly dotScale?: number;
 }
 
-export function WeekDots({ days, showsCounts = false }: WeekDotsProps): ReactElement {
+export function WeekDots({ days, showsCounts = false, dotScale }: WeekDotsProps): ReactElement {
   return (
     <View style={styles.row}>
       {days.map((day) => {
@@ -29,7 +30,11 @@ export function WeekDots({ days, showsCounts = false }: WeekDotsProps): ReactEle
             aria-label={`${weekdayName}: ${describeDay(day)}`}
             style={styles.day}
           >
-            <DayDot status={day.status} text={hasCount ? String(day.completedCount) : undefined} />
+            <DayDot
+              scale={dotScale}
+              status={day.status}
+              text={hasCount ? String(day.completedCount) : undefined}
+            />
             <AppText variant="footnote" color="secondaryText" maxScale={1.4}>
               {weekdayName.charAt(0)}
             </AppText>
