@@ -1,7 +1,8 @@
 import { Asset } from 'expo-asset';
+import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import type { PickedFile } from '../../src/services/sharingService';
+import type { PickedFile, ViewImageOptions } from '../../src/services/sharingService';
 import type { FakeHost } from '../fakes/fakePhone';
 import { loadBrowserPoseModel } from '../pose/loadBrowserPoseModel';
 import slouchedImage from '../samples/sample-slouched.png';
@@ -20,6 +21,29 @@ function pickBrowserFile(): Promise<PickedFile | null> {
   });
 }
 
+/**
+ * Captures `view` as a phone does: in its own coordinates, and at the image's resolution. In a
+ * browser view-shot applies the ancestors' transforms, so it gets a copy outside the app.
+ */
+async function captureBrowserView(view: View, options: ViewImageOptions): Promise<string> {
+  const { widthPx: width, heightPx: height } = options;
+  // In react-native-web a view's ref is its element.
+  const element = view as unknown as HTMLElement;
+  const container = document.body.appendChild(document.createElement('div'));
+  container.style.cssText = `position: fixed; top: 0; left: -${width}px; width: ${width}px; height: ${height}px`;
+  const copy = container.appendChild(element.cloneNode(true) as HTMLElement);
+  copy.style.transform = `scale(${width / element.offsetWidth})`;
+  copy.style.transformOrigin = 'top left';
+  try {
+    return await captureRef(
+      { current: container },
+      { format: 'png', result: 'data-uri', width, height },
+    );
+  } finally {
+    container.remove();
+  }
+}
+
 export async function loadBrowserHost(): Promise<FakeHost> {
   return {
     samplePhotos: {
@@ -28,11 +52,7 @@ export async function loadBrowserHost(): Promise<FakeHost> {
     },
     readPixels: readBrowserPixels,
     loadPoseModel: loadBrowserPoseModel,
-    captureView: (view, { widthPx, heightPx }) =>
-      captureRef(
-        { current: view },
-        { format: 'png', result: 'data-uri', width: widthPx, height: heightPx },
-      ),
+    captureView: captureBrowserView,
     pickFile: pickBrowserFile,
   };
 }

@@ -15,6 +15,7 @@ import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { PostureDetailScreen } from '../screens/postureDetail/PostureDetailScreen';
 import { SessionScreen } from '../screens/session/SessionScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { WeeklyCardScreen } from '../screens/weeklyCard/WeeklyCardScreen';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -31,6 +32,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Grading" component={GradingScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="PostureDetail" component={PostureDetailScreen} />
+          <Stack.Screen name="WeeklyCard" component={WeeklyCardScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DaysOff" component={DaysOffScreen} />
           <Stack.Screen name="About" component={AboutScreen} />

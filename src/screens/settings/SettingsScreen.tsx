@@ -9,6 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SHORT_DISCLAIMER } from '../../domain/disclaimer';
+import { DataSection } from './data/DataSection';
 import { ReminderGroup } from './ReminderGroup';
 import { ResetGroup } from './ResetGroup';
 import { TestReminderGroup } from './TestReminderGroup';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <ReminderGroup />
       <TestReminderGroup />
       <ResetGroup />
+      <DataSection />
       <RowGroup title="This app">
         <RowContent icon={Stethoscope} title="Posture grades" description={SHORT_DISCLAIMER} />
         <ActionRow icon={Info} title="About" onPress={() => navigation.navigate('About')} />

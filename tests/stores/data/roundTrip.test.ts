@@ -1,0 +1,115 @@
+import fc from 'fast-check';
+
+import { buildCheck, buildSession } from '../../../dev/scenarios/records';
+import { SCENARIOS } from '../../../dev/scenarios/scenarios';
+import { addLocalDays, listDates, WEEKDAYS } from '../../../src/domain/calendar';
+import { isCheckDate } from '../../../src/domain/posture/checkDays';
+import {
+  findScheduleProblem,
+  INTERVAL_OPTIONS_MINUTES,
+} from '../../../src/domain/schedule/schedule';
+import type { Stores } from '../../../src/stores/createStores';
+import { launchOnPhone, launchStores } from '../../support/launchStores';
+import { formatLocalTime, parseTime } from '../../support/times';
+import { exportText, importText, loadCard, readRecords } from '../../support/transferHistory';
+
+const DATES = listDates('2027-03-01', 21);
+const now = '2027-03-22T07:00';
+
+const dateArbitrary = fc.constantFrom(...DATES);
+const minuteArbitrary = fc.integer({ min: 0, max: 1439 });
+
+const scheduleArbitrary = fc
+  .record({
+    workdays: fc.subarray([...WEEKDAYS], { minLength: 1 }),
+    startMinute: fc.integer({ min: 0, max: 720 }),
+    endMinute: fc.integer({ min: 721, max: 1439 }),
+    intervalMinutes: fc.constantFrom(...INTERVAL_OPTIONS_MINUTES),
+  })
+  .filter((schedule) => findScheduleProblem(schedule) === null);
+
+const sessionArbitrary = fc
+  .tuple(
+    dateArbitrary,
+    fc.record({
+      startMinute: minuteArbitrary,
+      slotMinute: fc.option(minuteArbitrary),
+      movesCompleted: fc.constantFrom(3, 3, 3, 2, 1, 0),
+    }),
+  )
+  .map(([date, fields]) => buildSession(date, fields));
+
+const checkArbitrary = fc
+  .tuple(fc.constantFrom(...DATES.filter(isCheckDate)), fc.integer({ min: 0, max: 98 }))
+  .map(([date, score]) => buildCheck(date, score, { photoFileName: `${date}.jpg` }));
+
+const seedArbitrary = fc.record({
+  schedule: scheduleArbitrary,
+  sessions: fc.array(sessionArbitrary, { maxLength: 80, size: 'max' }),
+  checks: fc.uniqueArray(checkArbitrary, { selector: (check) => check.localDate, maxLength: 4 }),
+  daysOff: fc.subarray(DATES, { maxLength: 5 }),
+});
+
+/** Unordered, so some changes follow a clock that moved back. */
+const changesArbitrary = fc.array(
+  fc.record({ date: dateArbitrary, minute: minuteArbitrary, schedule: scheduleArbitrary }),
+  { maxLength: 4 },
+);
+
+function readProgress(stores: Stores) {
+  const cards = [0, 7, 14].map((dayCount) => loadCard(stores, addLocalDays(DATES[0], dayCount)));
+  return { streaks: { ...stores.progress.state.streaks }, cards };
+}
+
+it('restores the same history, streak and past cards in a new install', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      seedArbitrary,
+      changesArbitrary,
+      scheduleArbitrary,
+      async (seed, changes, newSchedule) => {
+        const { phone, stores, kill } = await launchStores({ ...seed, now });
+        for (const change of changes) {
+          phone.clock.setTime(formatLocalTime(change));
+          stores.settings.saveSchedule(change.schedule);
+        }
+        kill();
+        phone.clock.setTime(now);
+        const source = await launchOnPhone(phone);
+        const target = await launchStores({ now, onboardedAt: now, schedule: newSchedule });
+
+        await importText(target, await exportText(source));
+
+        const { sessions, checks, daysOff } = readRecords(source.phone);
+        expect(readRecords(target.phone)).toEqual({
+          sessions,
+          checks: checks.map((check) => ({ ...check, photoFileName: null })),
+          daysOff,
+          versions: expect.any(Array),
+        });
+        expect(readProgress(target.stores)).toEqual(readProgress(source.stores));
+      },
+    ),
+    { seed: 20270301, numRuns: 40 },
+  );
+});
+
+it('round-trips ten years in less than half of the size limit', async () => {
+  const seed = SCENARIOS['ten-years'](parseTime(now));
+  const source = await launchStores({
+    ...seed,
+    now,
+    onboardedAt: formatLocalTime(seed.onboardedAt),
+  });
+  const target = await launchStores({ now, onboardedAt: now });
+
+  const text = await exportText(source);
+  const result = await importText(target, text);
+
+  expect(text.length).toBeLessThan(10_000_000);
+  expect(result).toMatchObject({
+    counts: { sessions: { addedCount: 26_000 }, checks: { addedCount: 1040 } },
+  });
+  expect(readRecords(target.phone).sessions).toEqual(readRecords(source.phone).sessions);
+  expect(target.stores.progress.state.streaks.current).toBe(2600);
+});
