@@ -34,6 +34,8 @@ async function captureBrowserView(view: View, options: ViewImageOptions): Promis
   const copy = container.appendChild(element.cloneNode(true) as HTMLElement);
   copy.style.transform = `scale(${width / element.offsetWidth})`;
   copy.style.transformOrigin = 'top left';
+  // html2canvas misplaces the clip of a transformed element; the image's edges clip instead.
+  copy.style.overflow = 'visible';
   try {
     return await captureRef(
       { current: container },

@@ -5,7 +5,7 @@ import { formatDate } from '../domain/formatting';
 import type { DayStat } from '../domain/progress/dayStat';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
-import { DayDot } from './DayDot';
+import { DayDot, type DotAppearance } from './DayDot';
 import { describeDay } from './describeDay';
 
 interface WeekDotsProps {
@@ -13,10 +13,14 @@ interface WeekDotsProps {
   readonly days: readonly DayStat[];
   /** Shows each done day's count instead of a check mark. */
   readonly showsCounts?: boolean;
-  readonly dotScale?: number;
+  readonly dotAppearance?: DotAppearance;
 }
 
-export function WeekDots({ days, showsCounts = false, dotScale }: WeekDotsProps): ReactElement {
+export function WeekDots({
+  days,
+  showsCounts = false,
+  dotAppearance,
+}: WeekDotsProps): ReactElement {
   return (
     <View style={styles.row}>
       {days.map((day) => {
@@ -31,7 +35,7 @@ export function WeekDots({ days, showsCounts = false, dotScale }: WeekDotsProps)
             style={styles.day}
           >
             <DayDot
-              scale={dotScale}
+              {...dotAppearance}
               status={day.status}
               text={hasCount ? String(day.completedCount) : undefined}
             />

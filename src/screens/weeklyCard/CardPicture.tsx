@@ -17,7 +17,7 @@ interface CardPictureProps {
   readonly ref: Ref<View>;
 }
 
-const PORTRAIT_SIZE = 288;
+const PORTRAIT_SIZE = 304;
 
 /** The view that Share captures. It ignores the phone's theme, text size and screen size. */
 export function CardPicture({ card, showsGrades, ref }: CardPictureProps): ReactElement {
@@ -51,7 +51,11 @@ export function CardPicture({ card, showsGrades, ref }: CardPictureProps): React
             {movingText}
           </AppText>
         </View>
-        <WeekDots days={card.days} showsCounts dotScale={CARD.contentScale} />
+        <WeekDots
+          days={card.days}
+          showsCounts
+          dotAppearance={{ scale: CARD.contentScale, outlineColor: 'secondaryText' }}
+        />
         <CardStats card={card} showsGrades={showsGrades} />
         <AppText variant="footnote" color="primary" maxScale={1.35}>
           Desk Posture Habit · {tagline}
@@ -67,10 +71,10 @@ const styles = StyleSheet.create({
     height: CARD.height,
     padding: CARD.padding,
     paddingBottom: SPACING.large,
-    gap: SPACING.medium,
+    gap: SPACING.margin,
     backgroundColor: CARD.backgroundColor,
     overflow: 'hidden',
   },
-  portrait: { position: 'absolute', top: 60, right: -40 },
-  totals: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.margin },
+  portrait: { position: 'absolute', top: 62, right: -48 },
+  totals: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.gap },
 });

@@ -48,13 +48,7 @@ export function CardStats(props: CardStatsProps): ReactElement {
   return (
     <View style={[styles.row, { borderColor: colors.track }]}>
       {listStats(props).map(({ title, value, spokenValue, icon }) => (
-        <View
-          key={title}
-          accessible
-          role="img"
-          aria-label={`${title}: ${spokenValue}`}
-          style={styles.stat}
-        >
+        <View key={title} accessible role="img" aria-label={`${title}: ${spokenValue}`}>
           <AppText variant="caption" color="primary">
             {title}
           </AppText>
@@ -69,7 +63,11 @@ export function CardStats(props: CardStatsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', borderTopWidth: 2, paddingTop: SPACING.medium },
-  stat: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderTopWidth: 2,
+    paddingTop: SPACING.medium,
+  },
   value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
 });

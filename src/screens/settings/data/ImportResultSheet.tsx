@@ -20,6 +20,9 @@ interface CountRowProps {
   readonly skippedCount?: number;
 }
 
+const SCHEDULE_NOTE =
+  "Past weeks use the work hours you had then. This phone's reminder times haven't changed.";
+
 function CountRow({ title, counts, skippedCount = 0 }: CountRowProps): ReactElement {
   const value = formatCount(counts.addedCount, 'added', 'added');
   const notes = [
@@ -54,15 +57,10 @@ export function ImportResultSheet({ result, onDismiss }: ImportResultSheetProps)
   return (
     <Sheet
       title={hasAddedRecords || hasAddedSchedules ? 'History imported' : 'Nothing new to import'}
-      message={
-        hasAddedSchedules
-          ? "Past weeks use the work hours you had then. This phone's workdays and hours stay as they are."
-          : undefined
-      }
       footer={<Button label="Done" onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
-      <RowGroup>
+      <RowGroup note={hasAddedSchedules ? SCHEDULE_NOTE : undefined}>
         <CountRow title="Resets" counts={sessions} />
         <CountRow title="Posture checks" counts={checks} skippedCount={skippedCheckCount} />
         <CountRow title="Days off" counts={daysOff} />
