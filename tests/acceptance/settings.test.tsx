@@ -112,6 +112,14 @@ describe('workdays', () => {
 });
 
 describe('the Days off row', () => {
+  it('opens the calendar', async () => {
+    await openSettings();
+
+    await pressButton(/^Days off/);
+
+    expect(screen.getByRole('heading', { name: 'Days off' })).toBeOnTheScreen();
+  });
+
   it.each([
     { daysOff: ['2027-03-01'], expected: 'None' },
     { daysOff: ['2027-03-01', '2027-03-02', '2027-04-09'], expected: '2 upcoming' },

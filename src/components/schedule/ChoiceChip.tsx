@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
   chip: {
     width: '100%',
     maxWidth: SIZES.touchTarget,
+    // Yoga derives the height from the width before it applies maxWidth.
+    maxHeight: SIZES.touchTarget,
     aspectRatio: 1,
     alignSelf: 'center',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES } from '../../theme/metrics';
@@ -22,6 +22,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): ReactElement {
   const { isReduceMotionEnabled } = useTheme();
   const scrollView = useRef<ScrollView>(null);
+  const [initialOffset] = useState({ x: 0, y: selectedIndex * WHEEL_ROW_HEIGHT });
   const visibleRowCount = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? 5 : 3;
   const height = visibleRowCount * WHEEL_ROW_HEIGHT;
 
@@ -64,6 +65,7 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
         decelerationRate="fast"
         scrollEventThrottle={16}
         contentContainerStyle={{ paddingVertical: (height - WHEEL_ROW_HEIGHT) / 2 }}
+        contentOffset={initialOffset}
         onContentSizeChange={() => scrollToIndex(selectedIndex, false)}
         onScroll={({ nativeEvent }) =>
           selectIndex(Math.round(nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT))

@@ -3,7 +3,7 @@ import type LICENSE_TEXTS from './licenseTexts.json';
 export type LicenseId = keyof typeof LICENSE_TEXTS;
 
 /** The attribution of one or more works that share a license. */
-export interface Attribution {
+interface Attribution {
   readonly licenseId: LicenseId;
   readonly notices: readonly string[];
 }

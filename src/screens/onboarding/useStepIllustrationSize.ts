@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useIllustrationSize } from '../../components/figure/useIllustrationSize';
 import { SPACING } from '../../theme/metrics';
 
-const MIN_SIZE = 104;
+const MIN_SIZE = 88;
 
 /** Shrinks `preferredSize` to what the window has left after `reservedHeight` of text and controls. */
 export function useStepIllustrationSize(preferredSize: number, reservedHeight: number): number {
