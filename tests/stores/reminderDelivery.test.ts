@@ -74,3 +74,22 @@ it('delivers again on the first workday after three weeks off, with the app clos
 
   expect(listDeliveryTimes(phone)).toEqual(listSlotTimes(DEFAULT_SCHEDULE, ['2027-03-29']));
 });
+
+it.each([
+  ['one_hour', '09:50', 14],
+  ['rest_of_today', '17:20', 2],
+] as const)(
+  'after a %s pause on Tuesday, delivers its %s slot for %i more weeks with the app closed',
+  async (duration, slotTime, expectedWeekCount) => {
+    const { phone, stores, kill } = await launchStores({ now: '2027-03-02T09:00' });
+    stores.settings.pauseReminders(duration);
+    await stores.reminders.waitUntilIdle();
+    kill();
+
+    phone.clock.advanceTo('2027-09-01T00:00');
+
+    const isSkippedSlot = (time: string) =>
+      time.endsWith(slotTime) && getWeekday(time.slice(0, 10)) === 2;
+    expect(listDeliveryTimes(phone).filter(isSkippedSlot)).toHaveLength(expectedWeekCount);
+  },
+);
