@@ -44,7 +44,7 @@ export function MoveGuide({ player, positionMs }: MoveGuideProps): ReactElement 
   return (
     <View style={styles.guide}>
       <View style={styles.dialRow}>
-        <MoveDial player={player} positionMs={positionMs} size={dialSize} />
+        <MoveDial key={move.key} player={player} positionMs={positionMs} size={dialSize} />
         {isCompact && countdown}
       </View>
       <View>
