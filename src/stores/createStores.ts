@@ -43,8 +43,8 @@ export function createStores(context: StoreContext): Stores {
   const fileCleaner = createFileCleaner(context);
   const clock = createClockStore(context);
   const settings = createSettingsStore(context);
-  const session = createSessionStore(context, settings);
   const progress = createProgressStore(context, clock, settings);
+  const session = createSessionStore(context, settings, progress);
   const reminders = createReminderStore(context, clock, settings);
   const weeklyCard = createWeeklyCardStore(context, clock, progress);
   const data = createDataStore(context, fileCleaner, reminders);

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import Animated, { type DerivedValue, useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedProps,
+  useDerivedValue,
+} from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
 
 import { blendPoses } from './blendPoses';

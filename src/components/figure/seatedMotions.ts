@@ -19,7 +19,7 @@ const LEG_LOWERED: Pose = {
   headX: 5,
   nearHand: { x: 46, y: -138, rotationDeg: 14 },
   farHand: { x: 58, y: -136, rotationDeg: 14 },
-  nearFoot: { toeX: -14, heelLiftDeg: 52 },
+  nearFoot: { toeX: -2, heelLiftDeg: 46 },
   farFoot: { toeX: 126, heelLiftDeg: 0 },
 };
 

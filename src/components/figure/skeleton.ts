@@ -1,4 +1,10 @@
-import { type Joint, type LimbShape, type Placement, placePoint, solveMiddleJoint } from './geometry';
+import {
+  type Joint,
+  type LimbShape,
+  type Placement,
+  placePoint,
+  solveMiddleJoint,
+} from './geometry';
 import type { Foot, Pose } from './poses';
 
 /** Hip, knee and ankle; or shoulder, elbow and wrist. */

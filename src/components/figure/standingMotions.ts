@@ -4,8 +4,8 @@ import { type Pose, POSES } from './poses';
 
 export const DESK_TOP_Y = -190;
 
-export const HEAD_FORWARD = { headX: 15, headY: 3, headTiltDeg: -5, shoulderX: 3 };
-export const HEAD_TUCKED = { headX: -2, headY: -1, headTiltDeg: 5 };
+export const HEAD_FORWARD = { headX: 15, headY: 4, headTiltDeg: -3, shoulderX: 3 };
+export const HEAD_TUCKED = { headX: -3, headY: 0, headTiltDeg: 3 };
 export const SHOULDERS_ROUNDED = { trunkAngleDeg: 2, headX: 7, shoulderX: 4, areHandsLinked: true };
 
 const LUNGE: Pose = {
@@ -25,7 +25,7 @@ export const STANDING_MOTIONS: Record<MoveKey, Motion> = {
     end: { ...POSES.standing, ...HEAD_TUCKED },
     rhythm: { repetitionCount: 3, waitSec: 0.8, easeSec: 1.4 },
     frame: { centerX: 8, centerY: -322, size: 160 },
-    arrow: { x: 50, y: -336, rotationDeg: 180 },
+    arrow: { x: 48, y: -336, rotationDeg: 180 },
     furniture: null,
     showsStartPose: true,
   },

@@ -31,7 +31,7 @@ export function DialBadge({ label, icon, fill }: DialBadgeProps): ReactElement {
 const styles = StyleSheet.create({
   anchor: {
     position: 'absolute',
-    bottom: -SPACING.tiny,
+    bottom: -SPACING.gap,
     left: -SPACING.margin,
     right: -SPACING.margin,
     alignItems: 'center',
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.small,
     paddingHorizontal: SPACING.medium,
-    paddingVertical: SPACING.small,
+    paddingVertical: 6,
     borderRadius: RADII.round,
   },
 });

@@ -53,9 +53,7 @@ export function MoveDial({ player, positionMs, size }: MoveDialProps): ReactElem
         >
           <MoveScene move={move} isSeated={isSeated} progress={progress} size={discSize} />
         </Animated.View>
-        {isPaused && (
-          <View style={[styles.pauseOverlay, { backgroundColor: colors.figureDisc }]} />
-        )}
+        {isPaused && <View style={[styles.pauseOverlay, { backgroundColor: colors.figureDisc }]} />}
       </View>
       {isPaused && <DialBadge label="Paused" icon={Pause} fill="primary" />}
       {!isPaused && isSwitchingSides(player) && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
@@ -21,10 +21,10 @@ function describeNextStep({ move, moveIndex, moveElapsedSec, isSeated }: PlayerS
     return `Switch sides in ${switchSec - moveElapsedSec} s`;
   }
   const nextMove = listMoves(isSeated)[moveIndex + 1];
-  return nextMove ? `Next: ${nextMove.title}` : 'Last stretch, nearly done';
+  return nextMove ? `Next: ${nextMove.title}` : 'Nearly done';
 }
 
-/** The current move: the figure in its ring, the instructions and the countdown. */
+/** The current move: the figure in its ring, the countdown, and text that scrolls below them. */
 export function MoveGuide({ player, positionMs }: MoveGuideProps): ReactElement {
   const { dialSize, isCompact } = usePlayerLayout();
   const { move } = player;
@@ -42,33 +42,47 @@ export function MoveGuide({ player, positionMs }: MoveGuideProps): ReactElement 
     </AppText>
   );
   return (
-    <View style={styles.guide}>
+    <>
       <View style={styles.dialRow}>
-        <MoveDial key={move.key} player={player} positionMs={positionMs} size={dialSize} />
+        <MoveDial player={player} positionMs={positionMs} size={dialSize} />
         {isCompact && countdown}
       </View>
-      <View>
-        <AppText variant="caption" color="secondaryText" maxScale={1.5} isCentered>
-          {`Move ${player.moveIndex + 1} of ${MOVE_COUNT}`}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.texts}
+      >
+        <View>
+          <AppText variant="caption" color="secondaryText" maxScale={1.5} isCentered>
+            {`Move ${player.moveIndex + 1} of ${MOVE_COUNT}`}
+          </AppText>
+          <AppText role="heading" variant="title" isCentered>
+            {move.title}
+          </AppText>
+          <AppText variant="lead" isCentered style={styles.instructions}>
+            {getInstructions(move, player.isSecondSide)}
+          </AppText>
+        </View>
+        {!isCompact && countdown}
+        <AppText variant="caption" color="secondaryText" isCentered>
+          {describeNextStep(player)}
         </AppText>
-        <AppText role="heading" variant="title" isCentered>
-          {move.title}
-        </AppText>
-        <AppText variant="lead" isCentered style={styles.instructions}>
-          {getInstructions(move, player.isSecondSide)}
-        </AppText>
-      </View>
-      {!isCompact && countdown}
-      <AppText variant="caption" color="secondaryText" isCentered>
-        {describeNextStep(player)}
-      </AppText>
-    </View>
+      </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  guide: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.small },
-  dialRow: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  dialRow: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.margin,
+    paddingBottom: SPACING.medium,
+  },
   compactCountdown: { flex: 1 },
+  scrollView: { flexGrow: 0 },
+  texts: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.tiny, gap: SPACING.gap },
   instructions: { marginTop: SPACING.tiny },
 });

@@ -34,6 +34,7 @@ export function Player({ player }: { readonly player: PlayerState }): ReactEleme
   return (
     <Screen
       fill={MOVE_TINTS[player.move.key]}
+      hasOwnScrollView
       header={
         <PlayerHeader player={player} positionMs={positionMs} onQuit={quitConfirmation.show} />
       }
@@ -53,13 +54,13 @@ export function Player({ player }: { readonly player: PlayerState }): ReactEleme
         </ButtonRow>
       }
     >
-      <MoveGuide player={player} positionMs={positionMs} />
+      <MoveGuide key={player.move.key} player={player} positionMs={positionMs} />
       {quitConfirmation.isVisible && (
         <ConfirmSheet
           title="Quit this reset?"
           message="What you've done is saved, but only a full reset counts for your streak."
           confirmLabel="Quit reset"
-          cancelLabel="Keep going"
+          cancelLabel={quitConfirmation.cancelLabel}
           onConfirm={session.quit}
           onCancel={quitConfirmation.cancel}
         />

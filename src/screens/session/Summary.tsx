@@ -3,22 +3,25 @@ import { type ReactElement, useEffect } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FigurePortrait } from '../../components/figure/FigurePortrait';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { Screen } from '../../components/Screen';
 import type { SessionSummary } from '../../stores/session/sessionStore';
 import { useServices, useStores } from '../appContext';
-import { describeSummary } from './describeSummary';
+import { describeEffort, getOutcome, OUTCOMES } from './describeSummary';
+import { NextReset } from './NextReset';
+import { StreakCard } from './StreakCard';
+import { SummaryIllustration } from './SummaryIllustration';
 
 export function Summary({ summary }: { readonly summary: SessionSummary }): ReactElement {
   const navigation = useNavigation();
   const { session } = useStores();
   const { feedback } = useServices();
-  const { title, facts, note } = describeSummary(summary);
+  const outcome = getOutcome(summary);
+  const { title, note, fill } = OUTCOMES[outcome];
 
   useEffect(() => feedback.announce(title), [feedback, title]);
 
-  function leave(): void {
+  function closeSummary(): void {
     // Grading holds a check that is not saved yet.
     const isOverGrading = navigation.getState()?.routes.at(-2)?.name === 'Grading';
     navigation.dispatch(isOverGrading ? StackActions.pop() : StackActions.popToTop());
@@ -26,25 +29,27 @@ export function Summary({ summary }: { readonly summary: SessionSummary }): Reac
 
   return (
     <Screen
-      fill="mintTint"
+      fill={fill}
       footer={
         summary.isSaved ? (
-          <Button label="Done" onPress={leave} />
+          <Button label="Done" onPress={closeSummary} />
         ) : (
           <>
             <Button label="Retry" onPress={session.retrySave} />
-            <Button label="Not now" variant="plain" onPress={leave} />
+            <Button label="Not now" variant="plain" onPress={closeSummary} />
           </>
         )
       }
     >
       <IllustratedMessage
-        illustration={<FigurePortrait pose="chestOpen" disc="cream" size={200} />}
+        illustration={<SummaryIllustration outcome={outcome} />}
         title={title}
-        message={facts}
+        message={describeEffort(summary.session)}
       >
         {note !== undefined && <AppText isCentered>{note}</AppText>}
+        {summary.isSaved && <StreakCard week={summary.week} />}
       </IllustratedMessage>
+      {summary.isSaved && <NextReset />}
     </Screen>
   );
 }

@@ -6,15 +6,15 @@ import { useTheme } from '../../theme/ThemeProvider';
 
 interface PlayerLayout {
   readonly dialSize: number;
-  /** True when the countdown is beside the dial, so that both show without scrolling. */
+  /** True when the countdown is beside the dial, which leaves more height for the text. */
   readonly isCompact: boolean;
 }
 
 /** The header, the buttons, and the text with three lines of instructions. */
-const RESERVED_HEIGHT = 400;
+const RESERVED_HEIGHT = 410;
 const MIN_STACKED_DIAL_SIZE = 220;
 const COUNTDOWN_WIDTH = 88;
-const COMPACT_DIAL_HEIGHT_RATIO = { regularText: 0.38, largeText: 0.29 };
+const COMPACT_DIAL_HEIGHT_RATIO = { regularText: 0.38, largeText: 0.28 };
 
 /** Sizes the dial from the window and not from the text, so that it is the same in every move. */
 export function usePlayerLayout(): PlayerLayout {

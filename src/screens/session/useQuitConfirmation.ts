@@ -5,6 +5,7 @@ import { useStores } from '../appContext';
 
 interface QuitConfirmation {
   readonly isVisible: boolean;
+  readonly cancelLabel: string;
   readonly show: () => void;
   readonly cancel: () => void;
 }
@@ -26,5 +27,6 @@ export function useQuitConfirmation(isPaused: boolean): QuitConfirmation {
 
   usePreventRemove(true, show);
 
-  return { isVisible: request !== null, show, cancel };
+  const cancelLabel = request?.wasPaused ? 'Stay paused' : 'Keep going';
+  return { isVisible: request !== null, cancelLabel, show, cancel };
 }

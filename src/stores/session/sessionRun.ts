@@ -81,10 +81,10 @@ export function startSessionRun(context: StoreContext, options: SessionRunOption
   }
 
   function publishProgress(): void {
-    const { moveIndex, moveElapsedMs } = sessionTimer.getProgress();
+    const { moveIndex, moveElapsedMs, movesCompleted } = sessionTimer.getProgress();
     const move = moves[moveIndex];
     if (!move) {
-      playCue('finish');
+      if (movesCompleted > 0) playCue('finish');
       endNow();
       return;
     }
@@ -122,7 +122,9 @@ export function startSessionRun(context: StoreContext, options: SessionRunOption
       publishProgress();
     },
     skipMove() {
-      sessionTimer.skipMove();
+      // A late tick leaves a move on screen after it has timed out; its successor must not be skipped.
+      const isShownMove = sessionTimer.getProgress().moveIndex === previousPlayer?.moveIndex;
+      if (isShownMove) sessionTimer.skipMove();
       publishProgress();
     },
     quit: endNow,

@@ -1,7 +1,9 @@
 import { proxy } from 'valtio/vanilla';
 
+import type { DayStat } from '../../domain/progress/dayStat';
 import { SNOOZE_REMINDER_ID } from '../../domain/reminders/createReminder';
 import type { Session } from '../../domain/session/session';
+import type { ProgressStore } from '../progressStore';
 import type { SettingsStore } from '../settingsStore';
 import type { StoreContext } from '../storeContext';
 import { createTimer } from '../timer';
@@ -11,6 +13,8 @@ import { type PlayerState, type SessionRun, startSessionRun } from './sessionRun
 export interface SessionSummary {
   readonly session: Session;
   readonly isSaved: boolean;
+  /** Monday to Sunday of the current week. */
+  readonly week: readonly DayStat[];
 }
 
 /** At most one of `player` and `summary` is set. */
@@ -26,11 +30,15 @@ export interface SessionStore extends Omit<SessionRun, 'endIfExpired'> {
   /** Does nothing while a session runs or is paused. */
   start: (slotMinute: number | null) => void;
   retrySave: () => void;
-  /** An unsaved session keeps its last checkpoint, which the next start or launch finalizes. */
+  /** An unsaved session is saved at the next start or return to the foreground. */
   dismissSummary: () => void;
 }
 
-export function createSessionStore(context: StoreContext, settings: SettingsStore): SessionStore {
+export function createSessionStore(
+  context: StoreContext,
+  settings: SettingsStore,
+  progress: ProgressStore,
+): SessionStore {
   const { notifications, feedback, system } = context.services;
   const state = proxy<SessionState>({
     player: null,
@@ -42,22 +50,32 @@ export function createSessionStore(context: StoreContext, settings: SettingsStor
   const recorder = createSessionRecorder(context);
   const timer = createTimer(context);
   let run: SessionRun | null = null;
+  let unsavedSession: Session | null = null;
 
-  function saveAndShowSummary(session: Session): boolean {
-    const isSaved = recorder.recordEnd(session);
-    run = null;
-    state.player = null;
-    state.summary = { session, isSaved };
-    return isSaved;
+  function showSummary(session: Session): void {
+    const week = progress.loadCurrentWeek();
+    state.summary = { session, isSaved: unsavedSession === null, week };
   }
 
-  function saveUnsavedSummary(): boolean {
-    return state.summary?.isSaved === false ? saveAndShowSummary(state.summary.session) : true;
+  function endRun(session: Session): void {
+    unsavedSession = recorder.recordEnd(session) ? null : session;
+    run = null;
+    state.player = null;
+    showSummary(session);
+  }
+
+  /** Returns false if a session is still unsaved. */
+  function retrySave(): boolean {
+    if (unsavedSession === null) return true;
+    if (!recorder.recordEnd(unsavedSession)) return false;
+    unsavedSession = null;
+    if (state.summary) showSummary(state.summary.session);
+    return true;
   }
 
   function start(slotMinute: number | null): void {
     run?.endIfExpired();
-    if (state.player || !saveUnsavedSummary()) return;
+    if (state.player || !retrySave()) return;
     const session = recorder.recordStart(slotMinute);
     if (!session) return;
     state.summary = null;
@@ -68,7 +86,7 @@ export function createSessionStore(context: StoreContext, settings: SettingsStor
       playCue: (cue) => feedback.playCue(cue, settings.state.settings.isSoundOn),
       onChange: (player) => (state.player = player),
       onCheckpoint: recorder.recordCheckpoint,
-      onEnd: saveAndShowSummary,
+      onEnd: endRun,
     });
     Promise.all([notifications.cancel(SNOOZE_REMINDER_ID), notifications.dismissDelivered()]).catch(
       system.logError,
@@ -77,9 +95,10 @@ export function createSessionStore(context: StoreContext, settings: SettingsStor
 
   recorder.recoverInterrupted();
   context.onBackground(() => run?.pause());
+  context.onForeground(retrySave);
   context.onForeground(() => run?.endIfExpired());
   context.doNotDisturb.holdWhile(() => state.player !== null);
-  context.unsavedWork.holdWhile(() => state.isOpen);
+  context.unsavedWork.holdWhile(() => state.isOpen || unsavedSession !== null);
 
   return {
     state,
@@ -89,7 +108,7 @@ export function createSessionStore(context: StoreContext, settings: SettingsStor
     resume: () => run?.resume(),
     skipMove: () => run?.skipMove(),
     quit: () => run?.quit(),
-    retrySave: () => void saveUnsavedSummary(),
+    retrySave: () => void retrySave(),
     dismissSummary: () => void (state.summary = null),
   };
 }
