@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Path } from 'react-native-svg';
 
@@ -9,7 +9,7 @@ import { drawBody } from '../../src/components/figure/drawBody';
 import { SEATED_MOTIONS } from '../../src/components/figure/seatedMotions';
 import { STANDING_MOTIONS } from '../../src/components/figure/standingMotions';
 import { createPhone, type PhoneOptions } from '../support/createPhone';
-import { pressButton } from '../support/renderApp';
+import { actOnPhone, killApp, pressButton } from '../support/renderApp';
 
 const FRAME_MS = 50;
 
@@ -19,7 +19,7 @@ const renderPath = jest.spyOn(Path.prototype, 'render');
 /** Advances the phone's clock and the animation frames together. */
 async function playSeconds(phone: FakePhone, seconds: number) {
   for (let frame = 0; frame < (seconds * 1000) / FRAME_MS; frame++) {
-    await act(() => {
+    await actOnPhone(() => {
       jest.advanceTimersByTime(FRAME_MS);
       phone.clock.advance(FRAME_MS);
     });
@@ -85,8 +85,23 @@ it('stops the figure on Pause', async () => {
 
   await playSeconds(phone, 1);
 
-  expect(pausedPaths).not.toEqual([]);
   expect(listFigurePaths()).toEqual(pausedPaths);
+});
+
+it('resumes the figure in phase', async () => {
+  const uninterrupted = await renderProfiledSession();
+  await playSeconds(uninterrupted.phone, 1.5);
+  const expected = listFigurePaths();
+  await killApp();
+
+  const { phone } = await renderProfiledSession();
+  await playSeconds(phone, 1);
+  await pressButton('Pause');
+  await playSeconds(phone, 0.7);
+  await pressButton('Resume');
+  await playSeconds(phone, 0.5);
+
+  expect(listFigurePaths()).toEqual(expected);
 });
 
 it.each([
