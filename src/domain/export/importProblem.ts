@@ -16,7 +16,7 @@ export function describeImportProblem(problem: ImportProblem): string {
     case 'unreadable':
       return "This file couldn't be read as text. Save your export to this phone, then pick it again.";
     case 'damaged':
-      return 'This file is cut short or damaged. Export your history again and import the new file.';
+      return 'This file is empty, cut short or damaged. Export your history again and import the new file.';
     case 'not_an_export':
       return "This file isn't a Desk Posture Habit export. Pick the .json file from Export history.";
     case 'newer_version':
