@@ -13,7 +13,7 @@ export interface RecordCounts {
   readonly existingCount: number;
 }
 
-export interface ImportCounts {
+interface ImportCounts {
   readonly sessions: RecordCounts;
   readonly checks: RecordCounts;
   readonly daysOff: RecordCounts;

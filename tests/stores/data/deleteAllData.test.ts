@@ -83,11 +83,15 @@ it('starts a default schedule now', async () => {
 it('leaves no record in any store', async () => {
   const { stores } = await launchWithData();
   stores.weeklyCard.selectWeek('2027-03-01');
-  expect(JSON.stringify(stores)).toMatch(RECORD_TRACE);
+  stores.history.open();
+  stores.checkDetail.open('2027-03-05');
+  // The calendar lists every date of the month, so a date alone is no trace here.
+  const storedTrace = /private-|"(completedCount|secondsActive)":[1-9]|Letter":"/;
+  expect(JSON.stringify(stores)).toMatch(storedTrace);
 
   await stores.data.deleteAllData();
 
-  expect(JSON.stringify(stores)).not.toMatch(RECORD_TRACE);
+  expect(JSON.stringify(stores)).not.toMatch(storedTrace);
 });
 
 it('schedules nothing after a relaunch', async () => {

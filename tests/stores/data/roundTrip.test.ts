@@ -94,6 +94,24 @@ it('restores the same history, streak and past cards in a new install', async ()
   );
 });
 
+it('accepts every session that the player can record', async () => {
+  const source = await launchStores({ now });
+  const { session } = source.stores;
+  const skipDelaysMs = fc.array(fc.integer({ min: 0, max: 60_000 }), { maxLength: 3 });
+  for (const delaysMs of fc.sample(skipDelaysMs, { seed: 20270301, numRuns: 100 })) {
+    session.start(null);
+    for (const delayMs of delaysMs) {
+      source.phone.clock.advance(delayMs);
+      session.skipMove();
+    }
+    session.quit();
+  }
+
+  const result = await importText(await launchStores({ now }), await exportText(source));
+
+  expect(result).toMatchObject({ counts: { sessions: { addedCount: 100 } } });
+});
+
 it('round-trips ten years in less than half of the size limit', async () => {
   const seed = SCENARIOS['ten-years'](parseTime(now));
   const source = await launchStores({
