@@ -18,6 +18,7 @@ const RETRY_DELAY_MS = 5000;
 export function createFileCleaner(context: StoreContext): FileCleaner {
   const { photos, system } = context.services;
   const retryTimer = createTimer(context);
+  const pendingRetries: (() => void)[] = [];
 
   function deleteOrphanFiles(): void {
     const referencedNames = new Set(context.storage.checks.listPhotoFileNames());
@@ -27,27 +28,25 @@ export function createFileCleaner(context: StoreContext): FileCleaner {
     system.clearCaches();
   }
 
-  function retryDeletion(): void {
-    // The files of an unsaved check look like orphans.
-    if (context.unsavedWork.isHeld()) {
-      retryTimer.start(retryDeletion, RETRY_DELAY_MS);
-      return;
-    }
-    try {
-      deleteOrphanFiles();
-    } catch (error) {
-      // The user has been told, and the next launch tries again.
-      system.logError(error);
+  function retryDeletions(): void {
+    for (const deleteFiles of pendingRetries.splice(0)) {
+      try {
+        deleteFiles();
+      } catch (error) {
+        // The user has been told, and the next launch tries again.
+        system.logError(error);
+      }
     }
   }
 
-  function runDeletion(deleteFiles: () => void): boolean {
+  function runDeletion(deleteFiles: () => void, retry = deleteFiles): boolean {
     try {
       deleteFiles();
       return true;
     } catch (error) {
       context.toasts.showError("Couldn't remove a photo file yet. We'll try again.", error);
-      retryTimer.start(retryDeletion, RETRY_DELAY_MS);
+      pendingRetries.push(retry);
+      retryTimer.start(retryDeletions, RETRY_DELAY_MS);
       return false;
     }
   }
@@ -55,6 +54,10 @@ export function createFileCleaner(context: StoreContext): FileCleaner {
   return {
     deletePhoto: (fileName) => runDeletion(() => photos.delete(fileName)),
     deleteTemporary: (photo) => runDeletion(() => photos.deleteTemporary(photo)),
-    deleteOrphans: () => runDeletion(deleteOrphanFiles),
+    deleteOrphans: () =>
+      runDeletion(deleteOrphanFiles, () => {
+        // A check may have begun since, and its unsaved files look like orphans.
+        if (!context.unsavedWork.isHeld()) deleteOrphanFiles();
+      }),
   };
 }
