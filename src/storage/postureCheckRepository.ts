@@ -1,6 +1,7 @@
 import type { LocalDate } from '../domain/calendar';
 import type { Landmarks } from '../domain/posture/landmarks';
 import type { PostureCheck } from '../domain/posture/postureCheck';
+import type { DatedScore } from '../domain/posture/trend';
 import type { SqlDatabase, SqlValue } from '../services/sqlDatabase';
 
 export interface PostureCheckRepository {
@@ -13,6 +14,8 @@ export interface PostureCheckRepository {
   findEarliest: () => PostureCheck | null;
   /** Newest first; all of them without `limit`. */
   list: (limit?: number, offset?: number) => PostureCheck[];
+  /** Like `list`, without the cost of reading each check's points. */
+  listScores: (limit?: number) => DatedScore[];
   listPhotoFileNames: () => string[];
 }
 
@@ -81,6 +84,11 @@ export function createPostureCheckRepository(database: SqlDatabase): PostureChec
     findEarliest: () => selectChecks('ORDER BY local_date LIMIT 1')[0] ?? null,
     list: (limit = NO_LIMIT, offset = 0) =>
       selectChecks('ORDER BY local_date DESC LIMIT ? OFFSET ?', limit, offset),
+    listScores: (limit = NO_LIMIT) =>
+      database.getAll<DatedScore>(
+        'SELECT local_date AS localDate, score FROM posture_checks ORDER BY local_date DESC LIMIT ?',
+        [limit],
+      ),
     listPhotoFileNames: () =>
       database
         .getAll<{ name: string }>(

@@ -97,3 +97,14 @@ it('follows the last saved schedule after the clock moves back before it', async
   expect(listPendingIds(phone)).toHaveLength(10);
   expect(relaunched.stores.progress.state.nextSlot.date).toBe('2027-02-03');
 });
+
+it('dismisses delivered reminders at a launch with reminders off', async () => {
+  const { phone, stores, kill } = await launchStores({ now: '2027-03-02T09:00' });
+  phone.clock.advanceTo('2027-03-02T10:00');
+  stores.settings.updateSettings({ areRemindersEnabled: false });
+  kill();
+
+  await launchOnPhone(phone);
+
+  expect(phone.notifications.listDelivered()).toEqual([]);
+});

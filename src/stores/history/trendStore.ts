@@ -25,14 +25,14 @@ export function createTrendStore(context: StoreContext): TrendStore {
   const { checks } = context.storage;
 
   function loadTrend(preferredRange?: TrendRange): TrendData {
-    const [latest, previous] = checks.list(2);
+    const [latest, previous] = checks.listScores(2);
     const earliest = checks.findEarliest();
     if (!latest || !earliest) return { ranges: [], range: 'all', trend: null };
     const latestDate = latest.localDate;
     const ranges = listTrendRanges(earliest.localDate, (previous ?? latest).localDate, latestDate);
     const range = ranges.find((other) => other === preferredRange) ?? ranges[0] ?? 'all';
     // A date has one check at most, so the range's length bounds the row count.
-    const candidates = checks.list(range === 'all' ? undefined : TREND_RANGE_DAYS[range]);
+    const candidates = checks.listScores(range === 'all' ? undefined : TREND_RANGE_DAYS[range]);
     const inRange = candidates.filter((check) =>
       isInTrendRange(range, check.localDate, latestDate),
     );

@@ -107,6 +107,10 @@ export function createReminderStore(
   });
   context.onDispose(() => (isDisposed = true));
   void syncReminders();
+  // Finishes a Delete all data that a kill interrupted.
+  if (!settingsState.settings.areRemindersEnabled) {
+    notifications.dismissDelivered().catch(system.logError);
+  }
 
   return {
     state,
