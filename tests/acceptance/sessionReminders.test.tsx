@@ -8,6 +8,7 @@ import {
   killApp,
   launchApp,
   pressButton,
+  pressControl,
   renderApp,
 } from '../support/renderApp';
 import { expectHome, expectMove, renderSession } from '../support/sessionScreen';
@@ -22,7 +23,11 @@ async function tapReminder(phone: FakePhone) {
 }
 
 it('acceptance check 1: the 09:50 reminder of a fresh install opens Session with its slot', async () => {
-  const phone = await renderApp({ now: '2027-03-02T09:45', onboardedAt: '2027-03-02T09:45' });
+  const phone = await renderApp({ now: '2027-03-02T09:45', onboardedAt: null });
+  await pressButton('Get started');
+  await pressControl('checkbox', 'I understand');
+  await pressButton('Continue');
+  await pressButton('Finish');
 
   await waitUntil(phone, '2027-03-02T09:50');
   await tapReminder(phone);

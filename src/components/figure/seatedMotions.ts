@@ -61,7 +61,7 @@ export const SEATED_MOTIONS: Record<MoveKey, Motion> = {
       trunkAngleDeg: -2,
       chestLift: 3,
       headX: 0,
-      nearFoot: { toeX: -128, heelLiftDeg: 84 },
+      nearFoot: { toeX: -136, heelLiftDeg: 84 },
     },
     frame: { centerX: -4, centerY: -122, size: 400 },
     arrow: { x: -146, y: -86, rotationDeg: 180 },

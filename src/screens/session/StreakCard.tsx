@@ -38,7 +38,7 @@ export function StreakCard({ week }: { readonly week: readonly DayStat[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.gap, marginTop: SPACING.gap },
+  card: { gap: SPACING.gap, marginTop: SPACING.gap, paddingHorizontal: SPACING.gap },
   streak: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,7 +21,7 @@ export const OUTCOMES: Record<Outcome, { title: string; note?: string; fill: Col
   },
   abandoned: {
     title: 'Another time',
-    note: "That's fine. Come back whenever you have 90 seconds.",
+    note: "That's fine. Come back when you're ready.",
     fill: 'background',
   },
   unsaved: {

@@ -13,7 +13,7 @@ interface PlayerLayout {
 /** The header, the buttons, and the text with three lines of instructions. */
 const RESERVED_HEIGHT = 410;
 const MIN_STACKED_DIAL_SIZE = 220;
-const COUNTDOWN_WIDTH = 88;
+const COUNTDOWN_WIDTH = 96;
 const COMPACT_DIAL_HEIGHT_RATIO = { regularText: 0.38, largeText: 0.28 };
 
 /** Sizes the dial from the window and not from the text, so that it is the same in every move. */
