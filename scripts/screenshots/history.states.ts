@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildCheck } from '../../dev/scenarios/records';
 import { listDates } from '../../src/domain/calendar';
 import { isCheckDate } from '../../src/domain/posture/checkDays';
+import { getLetter } from '../../src/domain/posture/grade';
 import { failNextWrite, pressButton } from '../browser/previewPage';
 import { defineState } from './defineState';
 
@@ -29,9 +30,9 @@ async function requestDeletion(page: Page, name: RegExp): Promise<void> {
 /** Declares the trend of one check for each of `scores`, on the latest check days. */
 function defineTrendState(name: string, scores: readonly number[]): void {
   const rows = CHECK_DATES.slice(-scores.length).map((date, index) => {
-    const { id, capturedAt, ear, shoulder, hip, letter, score } = buildCheck(date, scores[index]);
-    const landmarks = JSON.stringify({ ear, shoulder, hip });
-    return [id, capturedAt, date, landmarks, score, letter];
+    const score = scores[index] ?? 0;
+    const { id, capturedAt, ear, shoulder, hip } = buildCheck(date, score);
+    return [id, capturedAt, date, JSON.stringify({ ear, shoulder, hip }), score, getLetter(score)];
   });
   defineState(name, { scenario: 'onboarded' }, async (page) => {
     await page.evaluate((parameters) => {
@@ -72,7 +73,7 @@ defineState('history-sessions-swiped', {}, async (page) => {
   await page.getByRole('button', { name: /^Delete the/ }).waitFor();
 });
 
-defineState('history-delete-session', { now: '2027-01-15T10:00' }, async (page) => {
+defineState('history-delete-session', { now: '2027-01-15T10:45' }, async (page) => {
   await openSessions(page);
   await requestDeletion(page, /^Delete the/);
 });
@@ -114,6 +115,6 @@ defineState('days-off-empty', {}, openDaysOff);
 defineState('days-off-planned', {}, async (page) => {
   await openDaysOff(page);
   for (const day of [5, 19, 22, 25, 26]) {
-    await page.getByRole('checkbox', { name: ` ${day} January` }).click();
+    await page.getByRole('checkbox', { name: `day ${day} January` }).click();
   }
 });

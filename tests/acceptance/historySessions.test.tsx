@@ -1,17 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSession } from '../../dev/scenarios/records';
-import { type PhoneOptions, readStorage } from '../support/createPhone';
-import { advanceSeconds, pressButton, renderApp } from '../support/renderApp';
+import { readStorage } from '../support/createPhone';
+import { openHistory } from '../support/history';
+import { advanceSeconds, pressButton } from '../support/renderApp';
 import { parseMinute } from '../support/times';
 
 const FIRST_WEEK = ['2027-03-01', '2027-03-02', '2027-03-03', '2027-03-04', '2027-03-05'];
-
-async function openHistory(options?: PhoneOptions) {
-  const phone = await renderApp(options);
-  await pressButton('History');
-  return phone;
-}
 
 function buildSessionAt(date: string, time: string, movesCompleted = 3) {
   return buildSession(date, { startMinute: parseMinute(time), movesCompleted });
@@ -57,7 +52,7 @@ describe('without sessions', () => {
     await pressButton('Start reset now');
     await advanceSeconds(phone, 90);
     await pressButton('Done');
-    if (!screen.queryByRole('tab', { name: 'Sessions' })) await pressButton('History');
+    await pressButton('History');
 
     expect(listRowLabels()).toEqual(['09:00, Completed, 3 moves, 90 seconds']);
   });
@@ -187,6 +182,19 @@ describe('deletion', () => {
     await requestDeletion(/session on Wednesday 3 March$/);
 
     expect(screen.getByText('Your streak will change from 5 to 2 workdays.')).toBeOnTheScreen();
+  });
+
+  it('puts the streak warning first with large text', async () => {
+    await openHistory({
+      sessions: [buildSession('2027-03-01')],
+      prepare: (phone) => phone.system.setPreferences({ fontScale: 2 }),
+    });
+
+    await requestDeletion();
+
+    expect(
+      screen.getByText(/^Your streak will change from 1 to 0 workdays\. The/),
+    ).toBeOnTheScreen();
   });
 
   it('does not mention the streak when the day has another completed session', async () => {

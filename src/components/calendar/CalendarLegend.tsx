@@ -19,7 +19,7 @@ export function CalendarLegend({ entries }: CalendarLegendProps): ReactElement {
       {[...entries, todayEntry].map(({ label, mark }) => (
         <View key={label} style={styles.entry}>
           <View style={styles.mark}>{mark}</View>
-          <AppText variant="footnote" color="secondaryText">
+          <AppText variant="footnote" color="secondaryText" maxScale={1.4}>
             {label}
           </AppText>
         </View>
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.medium,
+    columnGap: SPACING.gap,
     rowGap: SPACING.tiny,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,6 +1,6 @@
 import { type Letter, LETTER_BANDS, MAX_SCORE } from './grade';
 
-export interface ScoreInterval {
+interface ScoreInterval {
   readonly minScore: number;
   readonly maxScore: number;
 }
@@ -8,6 +8,8 @@ export interface ScoreInterval {
 export interface ScoreAxis extends ScoreInterval {
   /** The part of each letter's band that lies on the axis, highest first. */
   readonly bands: readonly (ScoreInterval & { readonly letter: Letter })[];
+  /** The multiples of 10 between the ends of the axis, highest first. */
+  readonly gridScores: readonly number[];
 }
 
 const STEP = 10;
@@ -27,5 +29,16 @@ export function computeScoreAxis(scores: readonly number[]): ScoreAxis {
     minScore: Math.max(band.minScore, minScore),
     maxScore: Math.min(LETTER_BANDS[index - 1]?.minScore ?? MAX_SCORE, maxScore),
   }));
-  return { minScore, maxScore, bands: bands.filter((band) => band.minScore < band.maxScore) };
+  const gridLineCount = (maxScore - minScore) / STEP - 1;
+  return {
+    minScore,
+    maxScore,
+    bands: bands.filter((band) => band.minScore < band.maxScore),
+    gridScores: Array.from({ length: gridLineCount }, (_, index) => maxScore - (index + 1) * STEP),
+  };
+}
+
+/** Returns the distance of `score` from the top of an axis that is drawn `height` tall. */
+export function getScoreOffset(axis: ScoreInterval, score: number, height: number): number {
+  return (height * (axis.maxScore - score)) / (axis.maxScore - axis.minScore);
 }

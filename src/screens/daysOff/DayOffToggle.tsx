@@ -23,11 +23,11 @@ interface DayOffToggleProps {
   readonly onChange: (date: LocalDate, isDayOff: boolean) => void;
 }
 
-const MARK_SIZE = 34;
+const MARK_SIZE = 33;
 
 export function DayOffMark({ isDayOff, size, children }: DayOffMarkProps): ReactElement {
   const { colors } = useTheme();
-  const backgroundColor = isDayOff ? colors.primary : colors.mintTint;
+  const backgroundColor = isDayOff ? colors.primary : colors.background;
   return (
     <View style={[styles.mark, { width: size, height: size, backgroundColor }]}>{children}</View>
   );

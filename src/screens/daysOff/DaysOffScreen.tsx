@@ -18,7 +18,6 @@ import { UpcomingDaysOff } from './UpcomingDaysOff';
 
 const LEGEND_ENTRIES = [
   { label: 'Day off', mark: <DayOffMark isDayOff size={LEGEND_MARK_SIZE} /> },
-  { label: 'Workday', mark: <DayOffMark isDayOff={false} size={LEGEND_MARK_SIZE} /> },
 ];
 
 export function DaysOffScreen(): ReactElement {

@@ -16,9 +16,11 @@ interface UpcomingDaysOffProps {
   readonly onSelect: (date: LocalDate) => void;
 }
 
+/** No-break spaces keep each date on one line. */
 function formatPeriod({ firstDate, lastDate }: DayOffPeriod, today: LocalDate): string {
-  const last = formatDate(lastDate, isSameYear(lastDate, today) ? 'short' : 'shortWithYear');
-  return firstDate === lastDate ? last : `${formatDate(firstDate, 'short')} – ${last}`;
+  const style = isSameYear(lastDate, today) ? 'short' : 'dayMonthYear';
+  const dates = firstDate === lastDate ? [firstDate] : [firstDate, lastDate];
+  return dates.map((date) => formatDate(date, style).replaceAll(' ', '\u00A0')).join(' – ');
 }
 
 export function UpcomingDaysOff({ periods, today, onSelect }: UpcomingDaysOffProps): ReactElement {

@@ -23,6 +23,8 @@ export function CheckRow({ check, isEditing, onDelete }: CheckRowProps): ReactEl
   const { hasLargeText } = useTheme();
   const { localDate, letter, score, photoUri } = check;
   const date = formatDate(localDate, 'long');
+  // The delete button takes the room of the full weekday.
+  const dateStyle = isEditing ? 'short' : 'medium';
   return (
     <DeletableRow
       label={`${date}, grade ${letter}, score ${score}${photoUri === null ? ', no photo' : ''}`}
@@ -34,7 +36,7 @@ export function CheckRow({ check, isEditing, onDelete }: CheckRowProps): ReactEl
       {!(isEditing && hasLargeText) && <CheckThumbnail check={check} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">
-          {formatDate(localDate, hasLargeText ? 'short' : 'medium')}
+          {formatDate(localDate, hasLargeText ? 'dayMonth' : dateStyle)}
         </AppText>
         <AppText variant="caption" color="secondaryText">{`Score ${score}`}</AppText>
       </View>

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type PropsWithChildren, type ReactElement, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -29,7 +29,12 @@ export function DeletableRow(props: DeletableRowProps): ReactElement {
   const { width: windowWidth } = useWindowDimensions();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const setOpenRow = useSetOpenRow();
+  // True from the start of a swipe until the row is closed again, so a swipe is never a press.
   const [isOpen, setIsOpen] = useState(false);
+
+  useEffect(() => {
+    if (isEditing && isOpen) swipeableRef.current?.close();
+  }, [isEditing, isOpen]);
 
   const renderDeleteAction = (): ReactElement => (
     <Touchable
@@ -62,13 +67,15 @@ export function DeletableRow(props: DeletableRowProps): ReactElement {
       // A closed row leaves a drag to the right to the stack's back gesture.
       dragOffsetFromLeftEdge={isOpen ? undefined : windowWidth}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => setOpenRow(swipeableRef.current)}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => {
+        setOpenRow(swipeableRef);
+        setIsOpen(true);
+      }}
+      onSwipeableClose={() => setIsOpen(false)}
       childrenContainerStyle={[styles.row, { backgroundColor: colors.surface }]}
     >
       {onPress ? (
-        <Touchable label={label} onPress={onPress} {...contentProps} />
+        <Touchable label={label} onPress={isOpen ? undefined : onPress} {...contentProps} />
       ) : (
         <View accessible role="listitem" aria-label={label} {...contentProps} />
       )}

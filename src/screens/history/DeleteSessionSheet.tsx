@@ -29,21 +29,25 @@ export function DeleteSessionSheet(props: DeleteSessionSheetProps): ReactElement
   const { hasLargeText } = useTheme();
   const streak = useSnapshot(progress.state).streaks.current;
   const time = useTimeFormatter()(session.startMinute);
+  const message = `The ${time} session on ${formatDate(session.localDate, 'long')} will be deleted for good.`;
+  const warning = `Your streak will change from ${streak} to ${formatCount(streakAfter, 'workday')}.`;
+  const changesStreak = streakAfter !== streak;
   return (
     <ConfirmSheet
       title="Delete this session?"
-      message={`The ${time} session on ${formatDate(session.localDate, 'long')} will be deleted for good.`}
+      // Large text would push a warning below the message out of view.
+      message={changesStreak && hasLargeText ? `${warning} ${message}` : message}
       confirmLabel="Delete session"
       onConfirm={() => {
         if (history.sessions.deleteSession(session)) onClose();
       }}
       onCancel={onClose}
     >
-      {streakAfter !== streak && (
+      {changesStreak && !hasLargeText && (
         <Card fill="peachTint" style={styles.warning}>
-          {!hasLargeText && <Icon icon={Flame} color="accentText" />}
+          <Icon icon={Flame} color="accentText" />
           <AppText variant="bodyStrong" style={styles.warningText}>
-            {`Your streak will change from ${streak} to ${formatCount(streakAfter, 'workday')}.`}
+            {warning}
           </AppText>
         </Card>
       )}

@@ -25,8 +25,8 @@ export function NoChecks(): ReactElement {
       titleVariant="heading"
       message={
         isOpenToday
-          ? "Today's check is open. One side-on photo starts your trend."
-          : `The next one opens on ${formatDate(findNextCheckDate(today), 'weekday')}. One side-on photo starts your trend.`
+          ? "Today's check is open. One photo starts your trend."
+          : `The next check opens on ${formatDate(findNextCheckDate(today), 'weekday')}.`
       }
     >
       {isOpenToday && (

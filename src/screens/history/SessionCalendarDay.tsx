@@ -26,8 +26,6 @@ export function SessionCalendarDay(props: SessionCalendarDayProps): ReactElement
   const name = formatCalendarDate(date, today);
   const number = String(getDayOfMonth(date));
   const isTracked = date >= firstDate;
-  // A future date can be done after travel to the west.
-  const hasDot = status === 'done' || (isTracked && date <= today && status !== 'upcoming');
   return (
     <View
       accessible
@@ -36,7 +34,13 @@ export function SessionCalendarDay(props: SessionCalendarDayProps): ReactElement
       style={styles.cell}
     >
       {date === today && <TodayRing size={DOT_SIZE + 8} />}
-      {hasDot ? (
+      {isTracked && status === 'off' && (
+        // Behind a plain number, so that weekends stay quieter than workdays.
+        <View style={styles.backdrop}>
+          <DayDot status="off" size={DOT_SIZE} />
+        </View>
+      )}
+      {isTracked && (status === 'done' || status === 'missed') ? (
         <DayDot status={status} text={number} size={DOT_SIZE} />
       ) : (
         <AppText
@@ -53,4 +57,5 @@ export function SessionCalendarDay(props: SessionCalendarDayProps): ReactElement
 
 const styles = StyleSheet.create({
   cell: { height: CELL_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  backdrop: { position: 'absolute' },
 });

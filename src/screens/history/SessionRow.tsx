@@ -1,5 +1,5 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Check from 'lucide-react-native/icons/check';
-import Contrast from 'lucide-react-native/icons/contrast';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ import { DeletableRow } from './DeletableRow';
 
 const STATUS_STYLES = {
   completed: { name: 'Completed', icon: Check, color: 'success', fill: 'mintTint' },
-  partial: { name: 'Partial', icon: Contrast, color: 'warningText', fill: 'sandTint' },
+  partial: { name: 'Partial', icon: ChartPie, color: 'warningText', fill: 'sandTint' },
   abandoned: { name: 'Abandoned', icon: Minus, color: 'secondaryText', fill: 'track' },
 } as const;
 

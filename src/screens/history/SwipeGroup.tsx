@@ -1,7 +1,16 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useRef } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type RefObject,
+  use,
+  useRef,
+} from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-type OpenRowSetter = (row: SwipeableMethods | null) => void;
+/** A row is identified by its ref, because the library recreates the methods. */
+type RowRef = RefObject<SwipeableMethods | null>;
+type OpenRowSetter = (row: RowRef | null) => void;
 
 const SwipeGroupContext = createContext<OpenRowSetter>(() => undefined);
 
@@ -12,10 +21,10 @@ export function useSetOpenRow(): OpenRowSetter {
 
 /** Keeps at most one of its rows swiped open. */
 export function SwipeGroup({ children }: PropsWithChildren): ReactElement {
-  const openRowRef = useRef<SwipeableMethods>(null);
+  const openRowRef = useRef<RowRef>(null);
 
-  function setOpenRow(row: SwipeableMethods | null): void {
-    if (openRowRef.current !== row) openRowRef.current?.close();
+  function setOpenRow(row: RowRef | null): void {
+    if (openRowRef.current !== row) openRowRef.current?.current?.close();
     openRowRef.current = row;
   }
 
