@@ -28,6 +28,7 @@ interface DayDotProps extends DotAppearance {
 function getDotStyle(
   status: DayStatus,
   colors: Colors,
+  side: number,
   scale: number,
   borderColor: string,
 ): ViewStyle {
@@ -35,7 +36,7 @@ function getDotStyle(
     case 'done':
       return { backgroundColor: colors.success };
     case 'missed':
-      return { backgroundColor: colors.track, borderRadius: 10 * scale };
+      return { backgroundColor: colors.track, borderRadius: 0.3 * side };
     case 'upcoming':
       return { borderWidth: 1.5 * scale, borderColor };
     case 'off':
@@ -52,7 +53,7 @@ export function DayDot({
 }: DayDotProps): ReactElement {
   const { colors } = useTheme();
   const side = size * scale;
-  const dotStyle = getDotStyle(status, colors, scale, colors[outlineColor]);
+  const dotStyle = getDotStyle(status, colors, side, scale, colors[outlineColor]);
   const color = status === 'done' ? 'onSuccess' : 'text';
   return (
     <View style={[styles.dot, { width: side, height: side }, dotStyle]}>
