@@ -5,6 +5,7 @@ import { listDates } from '../../src/domain/calendar';
 import { isCheckDate } from '../../src/domain/posture/checkDays';
 import { getLetter } from '../../src/domain/posture/grade';
 import { failNextWrite, pressButton } from '../browser/previewPage';
+import { swipeLeft } from '../browser/swipeLeft';
 import { defineState } from './defineState';
 
 const CHECK_DATES = listDates('2026-12-21', 26).filter(isCheckDate);
@@ -65,11 +66,7 @@ defineState('history-sessions-editing', {}, async (page) => {
 
 defineState('history-sessions-swiped', {}, async (page) => {
   await openSessions(page);
-  await page.getByRole('listitem').first().hover();
-  const box = await page.getByRole('listitem').first().boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(40, box?.y ?? 0, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page.getByRole('listitem').first());
   await page.getByRole('button', { name: /^Delete the/ }).waitFor();
 });
 

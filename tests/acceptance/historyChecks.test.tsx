@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCheck } from '../../dev/scenarios/records';
 import { type PhoneOptions, readStorage } from '../support/createPhone';
 import { openHistory } from '../support/history';
-import { actOnPhone, pressButton, pressControl } from '../support/renderApp';
+import { actOnPhone, pressButton, pressControl, renderApp } from '../support/renderApp';
 
 const CHECK_WITH_PHOTO = buildCheck('2027-03-01', 88, { photoFileName: 'monday.jpg' });
 
@@ -24,6 +24,14 @@ async function deleteCheck(name: string | RegExp = /^Delete the check/) {
   await pressButton(name);
   await pressButton('Delete check');
 }
+
+it('opens on the tab that the route names', async () => {
+  await renderApp({ checks: [CHECK_WITH_PHOTO] });
+
+  await pressButton(/^Latest grade/);
+
+  expect(screen.getByRole('tab', { name: 'Posture checks' })).toBeSelected();
+});
 
 describe('without checks', () => {
   it('shows the empty state', async () => {
