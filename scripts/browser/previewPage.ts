@@ -32,3 +32,12 @@ export async function advanceSeconds(page: Page, seconds: number): Promise<void>
 export async function failNextWrite(page: Page): Promise<void> {
   await page.evaluate(() => window.preview.phone.faults.failNextWrite());
 }
+
+/** Goes from the first launch to Home with the default choices. */
+export async function completeOnboarding(page: Page): Promise<void> {
+  await pressButton(page, 'Get started');
+  await page.getByRole('checkbox', { name: 'I understand' }).click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Finish');
+  await page.getByRole('button', { name: 'Start reset now' }).waitFor();
+}

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { PermissionStatus } from '../../src/services/permission';
-import { pressButton } from '../browser/previewPage';
+import { completeOnboarding, pressButton } from '../browser/previewPage';
 import { defineState } from './defineState';
 
 const PAUSE_ENTRY = 'Pause or take today off';
@@ -16,12 +16,7 @@ async function relaunchWithPermission(page: Page, permission: PermissionStatus):
 defineState(
   'home-first-day',
   { scenario: 'first-launch', now: '2027-01-13T14:30' },
-  async (page) => {
-    await pressButton(page, 'Get started');
-    await page.getByRole('checkbox', { name: 'I understand' }).click();
-    await pressButton(page, 'Continue');
-    await pressButton(page, 'Finish');
-  },
+  completeOnboarding,
 );
 
 defineState('home-mid-day', {});

@@ -38,6 +38,10 @@ it.each(['UIBackgroundModes', 'UIFileSharingEnabled', 'LSSupportsOpeningDocument
   },
 );
 
+it('writes a source map, so that it ships the bundle whose size is tested', () => {
+  expect(readBuildFile('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+});
+
 it('links the backup exclusion module', () => {
   const { modules } = runAutolinking('resolve', 'apple');
 
