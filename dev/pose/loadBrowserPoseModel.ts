@@ -1,7 +1,10 @@
 import type { PoseModel } from '../../src/services/poseModel';
 import { loadLiteRtPoseModel } from './loadLiteRtPoseModel';
 
-/** Loads the files that scripts/model/copyPreviewFiles.ts puts in the preview's static directory. */
+let modelPromise: Promise<PoseModel> | undefined;
+
+/** Loads, once, the files that scripts/model/copyPreviewFiles.ts gives the preview. */
 export function loadBrowserPoseModel(): Promise<PoseModel> {
-  return loadLiteRtPoseModel('/generated/litert', '/generated/movenet-thunder.tflite');
+  modelPromise ??= loadLiteRtPoseModel('/generated/litert', '/generated/movenet-thunder.tflite');
+  return modelPromise;
 }

@@ -20,7 +20,9 @@ const SETTLE_MS = 350;
 
 function scrollToEnd(): void {
   for (const element of document.querySelectorAll('div')) {
-    if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+    // Scrolling a picker wheel would change its value.
+    const isScrollable = getComputedStyle(element).overflowY === 'auto';
+    if (isScrollable && !element.closest('[role=slider]')) element.scrollTop = element.scrollHeight;
   }
 }
 

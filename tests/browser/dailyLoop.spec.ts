@@ -25,7 +25,9 @@ test('a new user finishes the 09:50 reset and finds it in History after a reload
   await page.reload();
   await pressButton(page, 'History');
 
-  await expect(page.getByText('3 moves · 90 s')).toBeVisible();
+  await expect(
+    page.getByRole('listitem', { name: '09:50, Completed, 3 moves, 90 seconds' }),
+  ).toBeVisible();
   expect(consoleErrors).toEqual([]);
 });
 

@@ -74,6 +74,7 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
         {options.map((option, index) => (
           <Pressable
             key={option}
+            accessible={false}
             focusable={false}
             onPress={() => scrollToIndex(index, !isReduceMotionEnabled)}
             style={styles.row}
