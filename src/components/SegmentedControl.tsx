@@ -17,10 +17,12 @@ export function SegmentedControl<Value>({
   selectedValue,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, fontScale } = useTheme();
   const [trackColor, selectedColor] = isDark
     ? [colors.surface, colors.border]
     : [colors.border, colors.surface];
+  // With enlarged text, equal widths would break the longest label in mid-word.
+  const flexBasis = fontScale > 1 ? 'auto' : 0;
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: trackColor }]}>
       {segments.map(({ value, label }) => (
@@ -30,7 +32,11 @@ export function SegmentedControl<Value>({
           label={label}
           aria-selected={value === selectedValue}
           onPress={() => onSelect(value)}
-          style={[styles.segment, value === selectedValue && { backgroundColor: selectedColor }]}
+          style={[
+            styles.segment,
+            { flexBasis },
+            value === selectedValue && { backgroundColor: selectedColor },
+          ]}
         >
           <AppText
             variant={value === selectedValue ? 'bodyStrong' : 'body'}
@@ -48,7 +54,8 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADII.round },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: SPACING.small,

@@ -29,10 +29,15 @@ export async function confirmPoints() {
   for (const name of ['ear', 'shoulder', 'hip']) await pressButton(`Confirm ${name}`);
 }
 
-/** Opens Grading on a Monday. By default there is no model, so the points must be placed. */
-export async function renderGrading(options: PhoneOptions = {}) {
+/** Opens the camera on a Monday. By default there is no model, so the points must be placed. */
+export async function renderCamera(options: PhoneOptions = {}) {
   const phone = await renderApp({ now: MONDAY_MORNING, prepare: makeModelUnavailable, ...options });
   await openCamera();
+  return phone;
+}
+
+export async function renderGrading(options?: PhoneOptions) {
+  const phone = await renderCamera(options);
   await takePhoto(phone);
   return phone;
 }

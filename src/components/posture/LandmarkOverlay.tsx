@@ -58,10 +58,10 @@ export function LandmarkOverlay({
               <Circle
                 cx={x}
                 cy={y}
-                r={15}
-                fill={colors.text}
+                r={name === selectedName ? 17 : 14}
+                fill={name === selectedName ? colors.background : colors.text}
                 fillOpacity={0.3}
-                stroke={name === selectedName ? colors.background : 'none'}
+                stroke={name === selectedName ? colors.text : 'none'}
                 strokeWidth={2}
               />
             )}

@@ -42,7 +42,7 @@ export function LandmarkTags({ landmarks, viewport }: LandmarkTagsProps): ReactE
     <View aria-hidden style={[styles.column, { left }]}>
       {points.map(({ name }, index) => {
         const isNeeded = needsPlacement(landmarks[name]);
-        const backgroundColor = isNeeded ? colors.warningText : colors.mintTint;
+        const backgroundColor = isNeeded ? colors.warningText : colors.surface;
         return (
           <View key={name} style={[styles.tag, { top: getTagTop(index), backgroundColor }]}>
             <AppText variant="captionStrong" color={isNeeded ? 'background' : 'text'} maxScale={1}>

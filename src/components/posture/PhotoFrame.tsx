@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ImageSize, Viewport } from '../../domain/posture/viewport';
 import { DARK_COLORS } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
-import { ThemeProvider } from '../../theme/ThemeProvider';
+import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
 import { PhotoLayer } from './PhotoLayer';
 
 interface PhotoFrameProps extends PropsWithChildren {
@@ -25,9 +25,11 @@ export function PhotoFrame({
   radius = RADII.card,
   children,
 }: PhotoFrameProps): ReactElement {
+  const { colors } = useTheme();
   const { width, height } = viewport;
+  const backgroundColor = uri === null ? DARK_COLORS.mintTint : colors.border;
   return (
-    <View style={[styles.frame, { width, height, borderRadius: radius }]}>
+    <View style={[styles.frame, { width, height, borderRadius: radius, backgroundColor }]}>
       <View accessible role="img" aria-label={label} style={styles.photo}>
         {uri !== null && <PhotoLayer uri={uri} image={image} viewport={viewport} />}
       </View>
@@ -37,6 +39,6 @@ export function PhotoFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', backgroundColor: DARK_COLORS.mintTint },
-  photo: { flex: 1, pointerEvents: 'box-only' },
+  frame: { overflow: 'hidden' },
+  photo: { flex: 1 },
 });

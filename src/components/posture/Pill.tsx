@@ -11,24 +11,25 @@ import { Icon } from '../Icon';
 interface PillProps {
   readonly icon: LucideIcon;
   readonly text: string;
-  readonly position: 'top' | 'bottomRight';
+  /** Places it in the bottom right corner of a `PhotoFrame`. */
+  readonly isInCorner?: boolean;
   readonly color?: ColorName;
   readonly fill?: ColorName;
 }
 
-/** A short status over a photo or the camera preview. */
+/** A short status beside the camera preview or over a photo. */
 export function Pill({
   icon,
   text,
-  position,
+  isInCorner = false,
   color = 'text',
   fill = 'surface',
 }: PillProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.pill, styles[position], { backgroundColor: colors[fill] }]}>
+    <View style={[styles.pill, isInCorner && styles.corner, { backgroundColor: colors[fill] }]}>
       <Icon icon={icon} color={color} size={14} />
-      <AppText variant="captionStrong" color={color} maxScale={1.15}>
+      <AppText variant="captionStrong" color={color} maxScale={isInCorner ? 1 : 1.35}>
         {text}
       </AppText>
     </View>
@@ -37,7 +38,6 @@ export function Pill({
 
 const styles = StyleSheet.create({
   pill: {
-    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -46,6 +46,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
     pointerEvents: 'none',
   },
-  top: { top: SPACING.gap, alignSelf: 'center' },
-  bottomRight: { right: SPACING.small, bottom: SPACING.small },
+  corner: { position: 'absolute', right: SPACING.small, bottom: SPACING.small },
 });

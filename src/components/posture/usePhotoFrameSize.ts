@@ -4,7 +4,7 @@ import type { FrameSize } from '../../domain/posture/viewport';
 import { SPACING } from '../../theme/metrics';
 
 /** Leaves room for the grade below the photo without scrolling. */
-const WINDOW_HEIGHT_FRACTION = 0.38;
+const WINDOW_HEIGHT_FRACTION = 0.355;
 
 export function usePhotoFrameSize(): FrameSize {
   const { width, height } = useWindowDimensions();

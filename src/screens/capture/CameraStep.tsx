@@ -15,6 +15,7 @@ import type { FrameSize } from '../../domain/posture/viewport';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useStores } from '../appContext';
+import { LevelStatus } from './LevelStatus';
 import { TimerButton } from './TimerButton';
 import { Viewfinder } from './Viewfinder';
 
@@ -29,7 +30,10 @@ export function CameraStep(): ReactElement {
   const { hasLargeText } = useTheme();
   const { capture } = useStores();
   const { facing, status, remainingSec, timerSec } = useSnapshot(capture.state);
-  const [area, setArea] = useState<FrameSize>({ width: 0, height: 0 });
+  const [area, setArea] = useState<FrameSize>({
+    width: window.width / 2,
+    height: window.height / 2,
+  });
   const previewWidth = Math.min(area.width, area.height * PREVIEW_ASPECT_RATIO);
   const isCounting = remainingSec !== null;
   const isBusy = isCounting || status === 'taking_photo';
@@ -80,7 +84,12 @@ export function CameraStep(): ReactElement {
   return (
     <Screen
       hasOwnScrollView
-      header={<ScreenHeader title="Posture check" action={switchButton} />}
+      header={
+        <>
+          <ScreenHeader title="Posture check" action={switchButton} />
+          <LevelStatus />
+        </>
+      }
       footer={footer}
     >
       <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
@@ -98,7 +107,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: SPACING.margin,
-    marginVertical: SPACING.tiny,
   },
   buttons: { flexDirection: 'row', gap: SPACING.gap, marginTop: SPACING.tiny },
   mainButton: { flex: 1 },

@@ -6,8 +6,8 @@ import { Figure } from '../../components/figure/Figure';
 import { POSES } from '../../components/figure/poses';
 import { useTheme } from '../../theme/ThemeProvider';
 
-/** Maps every color to white at 35% opacity. */
-const SILHOUETTE_MATRIX = '0 0 0 0 1  0 0 0 0 1  0 0 0 0 1  0 0 0 0.35 0';
+/** Maps every color to white at 30% opacity. */
+const SILHOUETTE_MATRIX = '0 0 0 0 1  0 0 0 0 1  0 0 0 0 1  0 0 0 0.3 0';
 
 const CORNER_MARKS = [
   'M-96 -370 V-384 Q-96 -396 -84 -396 H-70',

@@ -17,12 +17,12 @@ const INSTRUCTIONS = [
   {
     icon: Smartphone,
     title: 'Prop the phone upright',
-    description: 'A timer gives you time to step back.',
+    description: 'A timer lets you step back.',
   },
   {
     icon: PersonStanding,
     title: 'Keep ear to hip visible',
-    description: 'Three steps away, alone in the frame.',
+    description: 'Three steps away, nobody else in view.',
   },
   { icon: Eye, title: 'Eyes ahead, arms relaxed', description: 'Stand the way you usually do.' },
 ];

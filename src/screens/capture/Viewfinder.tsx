@@ -8,10 +8,10 @@ import { RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useServices, useStores } from '../appContext';
 import { FigureOutline } from './FigureOutline';
-import { LevelIndicator } from './LevelIndicator';
+import { Horizon } from './Horizon';
 
 /** The digits' size as a share of the preview's width, so that they can be read from 2 m. */
-const DIGIT_WIDTH_FRACTION = 0.68;
+const DIGIT_WIDTH_FRACTION = 0.54;
 
 /** The camera and its sensor run while this is mounted. */
 export function Viewfinder({ width, height }: FrameSize): ReactElement {
@@ -19,7 +19,7 @@ export function Viewfinder({ width, height }: FrameSize): ReactElement {
   const { CameraPreview } = useServices();
   const { capture } = useStores();
   const { facing, remainingSec } = useSnapshot(capture.state);
-  const digitSize = Math.max(width * DIGIT_WIDTH_FRACTION, 1);
+  const digitSize = width * DIGIT_WIDTH_FRACTION;
 
   useEffect(() => capture.connectCamera(facing), [capture, facing]);
 
@@ -31,24 +31,25 @@ export function Viewfinder({ width, height }: FrameSize): ReactElement {
         onError={capture.handleCameraError}
       />
       <FigureOutline />
+      <Horizon />
       {remainingSec !== null && (
         <View
           accessible
           role="timer"
           aria-label={`Photo in ${remainingSec}`}
-          style={[StyleSheet.absoluteFill, styles.countdown, { backgroundColor: colors.scrim }]}
+          style={[styles.countdown, { backgroundColor: colors.scrim }]}
         >
-          <AppText variant="numeral" style={{ fontSize: digitSize, lineHeight: digitSize * 1.2 }}>
+          <AppText variant="numeral" style={{ fontSize: digitSize, lineHeight: digitSize * 1.15 }}>
             {remainingSec}
           </AppText>
         </View>
       )}
-      <LevelIndicator />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewfinder: { borderRadius: RADII.card, overflow: 'hidden' },
-  countdown: { alignItems: 'center', justifyContent: 'center' },
+  // It covers only the legs, so the user can still see whether ear and hip are in view.
+  countdown: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
 });

@@ -5,21 +5,14 @@ import { LandmarkOverlay } from '../../components/posture/LandmarkOverlay';
 import { LandmarkTags } from '../../components/posture/LandmarkTags';
 import { PhotoFrame } from '../../components/posture/PhotoFrame';
 import { Pill } from '../../components/posture/Pill';
-import { usePhotoFrameSize } from '../../components/posture/usePhotoFrameSize';
 import type { CheckDraft } from '../../domain/posture/checkDraft';
 import { LANDMARK_NAMES, type LandmarkName } from '../../domain/posture/landmarks';
-import {
-  areLandmarksVisible,
-  fitTorso,
-  fitWholePhoto,
-  type FrameSize,
-  toFramePoint,
-  type Viewport,
-} from '../../domain/posture/viewport';
+import { toFramePoint } from '../../domain/posture/viewport';
 import { useStores } from '../appContext';
 import { describePoint } from './describePoint';
 import { Magnifier } from './Magnifier';
 import { PointHandle } from './PointHandle';
+import { usePhotoViewport } from './usePhotoViewport';
 
 interface EditablePhotoProps {
   readonly uri: string;
@@ -30,17 +23,8 @@ interface EditablePhotoProps {
   readonly onConfirm: (name: LandmarkName) => void;
 }
 
-interface Drag {
-  readonly name: LandmarkName;
-  /** The zoom must not change under the finger. */
-  readonly viewport: Viewport;
-}
-
-/** Zooms to the torso, unless that would hide a point or the points are still to be placed. */
-function chooseViewport(draft: CheckDraft, frame: FrameSize): Viewport {
-  const zoomed = draft.zoomTarget && fitTorso(draft.zoomTarget, draft, frame);
-  return zoomed && areLandmarksVisible(draft, zoomed) ? zoomed : fitWholePhoto(draft, frame);
-}
+/** In a narrower frame the full hint would cover the hip. */
+const MIN_WIDTH_FOR_FULL_HINT = 330;
 
 export function EditablePhoto({
   uri,
@@ -51,9 +35,10 @@ export function EditablePhoto({
   onConfirm,
 }: EditablePhotoProps): ReactElement {
   const { grading } = useStores();
-  const frame = usePhotoFrameSize();
-  const [drag, setDrag] = useState<Drag | null>(null);
-  const viewport = drag?.viewport ?? chooseViewport(draft, frame);
+  const [drag, setDrag] = useState<{ name: LandmarkName; startDraft: CheckDraft } | null>(null);
+  // The zoom must not change under the finger.
+  const viewport = usePhotoViewport(drag?.startDraft ?? draft, mode !== 'editable');
+  const hint = viewport.width >= MIN_WIDTH_FOR_FULL_HINT ? 'Drag to adjust' : 'Drag';
 
   return (
     <PhotoFrame uri={uri} image={draft} viewport={viewport} label="Your photo">
@@ -71,9 +56,7 @@ export function EditablePhoto({
       )}
       {mode === 'editable' && (
         <>
-          {!drag && !selectedName && (
-            <Pill icon={Move} text="Drag to adjust" position="bottomRight" fill="mintTint" />
-          )}
+          {!drag && !selectedName && <Pill icon={Move} text={hint} isInCorner />}
           {LANDMARK_NAMES.map((name) => (
             <PointHandle
               key={name}
@@ -82,7 +65,7 @@ export function EditablePhoto({
               isSelected={name === selectedName}
               onPressIn={() => {
                 onSelect(name);
-                setDrag({ name, viewport });
+                setDrag({ name, startDraft: draft });
               }}
               onMove={({ x, y }) =>
                 grading.movePoint(name, { x: x / viewport.scale, y: y / viewport.scale })

@@ -28,7 +28,8 @@ export function GradingContent({ unsaved }: { readonly unsaved: UnsavedCheck }):
   const isDetecting = status === 'detecting';
   const problem = isDetecting ? null : findDraftProblem(draft);
   const isGraded = !isDetecting && problem === null;
-  const mustEdit = problem === 'low_confidence' || problem === 'invalid_order';
+  const isPlacing = problem === 'low_confidence';
+  const mustEdit = isPlacing || problem === 'invalid_order';
   const canEdit = !isDetecting && problem !== 'tilted' && problem !== 'not_side_on';
   const hasControls = mustEdit || (canEdit && selection.isAdjusting);
   const problemNotice = findProblemNotice(unsaved);
@@ -58,8 +59,10 @@ export function GradingContent({ unsaved }: { readonly unsaved: UnsavedCheck }):
         onSelect={selection.select}
         onConfirm={selection.confirm}
       />
-      {problemNotice && <Notice {...problemNotice} />}
+      {problemNotice && isPlacing && <Notice {...problemNotice} />}
       {hasControls && <PointControls draft={draft} selection={selection} />}
+      {/* A move can add or remove this notice, which must not shift the buttons. */}
+      {problemNotice && !isPlacing && <Notice {...problemNotice} />}
       {isGraded && (
         <>
           {saveNotice && <Notice {...saveNotice} />}

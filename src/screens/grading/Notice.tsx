@@ -31,7 +31,7 @@ export function Notice({ kind, title, message }: NoticeProps): ReactElement {
       {!icon && <ActivityIndicator aria-hidden color={colors.primary} />}
       {icon && !hasLargeText && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
-        <AppText role="heading" variant="bodyStrong">
+        <AppText role="heading" variant="bodyStrong" maxScale={1.7}>
           {title}
         </AppText>
         <AppText variant="caption">{message}</AppText>

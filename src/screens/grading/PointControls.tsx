@@ -67,31 +67,33 @@ export function PointControls({ draft, selection }: PointControlsProps): ReactEl
   }
 
   return (
-    <Card style={styles.card}>
+    <>
       <SegmentedControl segments={SEGMENTS} selectedValue={name} onSelect={selection.select} />
-      {isNeeded && (
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {`Drag the point to ${TARGETS[name]}.`}
-        </AppText>
-      )}
-      <View style={styles.arrows}>
-        {DIRECTIONS.map((direction) => (
-          <IconButton
-            key={direction.word}
-            label={`Move ${name} ${direction.word}`}
-            icon={direction.icon}
-            fill="background"
-            onPress={() => movePoint(direction)}
-          />
-        ))}
-        <StepSizeSwitch isOn={hasBigSteps} onChange={setHasBigSteps} />
-      </View>
-      {isNeeded && <Button label={`Confirm ${name}`} onPress={() => selection.confirm(name)} />}
-    </Card>
+      <Card style={styles.card}>
+        {isNeeded && (
+          <AppText variant="caption" color="secondaryText" isCentered>
+            {`Drag the point to ${TARGETS[name]}.`}
+          </AppText>
+        )}
+        <View style={styles.arrows}>
+          {DIRECTIONS.map((direction) => (
+            <IconButton
+              key={direction.word}
+              label={`Move ${name} ${direction.word}`}
+              icon={direction.icon}
+              fill="background"
+              onPress={() => movePoint(direction)}
+            />
+          ))}
+          <StepSizeSwitch isOn={hasBigSteps} onChange={setHasBigSteps} />
+        </View>
+        {isNeeded && <Button label={`Confirm ${name}`} onPress={() => selection.confirm(name)} />}
+      </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.small, padding: SPACING.gap },
-  arrows: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  card: { gap: SPACING.gap, padding: SPACING.gap },
+  arrows: { flexDirection: 'row', justifyContent: 'space-around' },
 });

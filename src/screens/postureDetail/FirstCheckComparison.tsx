@@ -35,7 +35,7 @@ interface FirstCheckComparisonProps {
 export function FirstCheckComparison({ first, current }: FirstCheckComparisonProps): ReactElement {
   return (
     <Card>
-      <AppText role="heading" variant="caption" color="secondaryText">
+      <AppText role="heading" variant="caption" color="secondaryText" maxScale={1.7}>
         Since your first check
       </AppText>
       <AppText variant="heading">

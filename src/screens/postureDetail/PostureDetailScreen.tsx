@@ -25,7 +25,7 @@ function DetailContent({ check, photoUri, previousCheck, first }: CheckDetail): 
     <>
       <CheckPhoto check={check} photoUri={photoUri} viewport={viewport}>
         <LandmarkTags landmarks={check} viewport={viewport} />
-        {photoUri === null && <Pill icon={ImageOff} text="No photo" position="bottomRight" />}
+        {photoUri === null && <Pill icon={ImageOff} text="No photo" isInCorner />}
       </CheckPhoto>
       <GradeCard grade={check} localDate={check.localDate} previousCheck={previousCheck} />
       <DisclaimerLine />
