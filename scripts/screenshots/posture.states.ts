@@ -19,16 +19,25 @@ async function openDetail(page: Page, rowName: RegExp): Promise<void> {
   await pressButton(page, rowName);
 }
 
-/** Points the camera at a landscape crop of the slouched sample. */
-async function setLandscapeSource(): Promise<void> {
+/** Runs in the page. Shows the camera the slouched sample at `scale`, on a canvas of the given size. */
+async function setCanvasSource(options: {
+  width: number;
+  height: number;
+  scale: number;
+}): Promise<void> {
+  const { width, height, scale } = options;
   const { camera, samplePhotos } = window.preview.phone;
   const sample = Object.assign(new Image(), { src: samplePhotos.slouched.uri });
   await sample.decode();
-  const canvas = Object.assign(document.createElement('canvas'), { width: 1024, height: 768 });
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
-  context?.drawImage(sample, 0, 0, 1, 768, 0, 0, 1024, 768);
-  context?.drawImage(sample, 0, 0);
-  camera.setSource({ uri: canvas.toDataURL(), widthPx: canvas.width, heightPx: canvas.height });
+  const [sampleWidth, sampleHeight] = [sample.width * scale, sample.height * scale];
+  const top = height - sampleHeight;
+  // The sample's first pixel and column extend its wall and floor over the canvas.
+  context?.drawImage(sample, 0, 0, 1, 1, 0, 0, width, height);
+  context?.drawImage(sample, 0, 0, 1, sample.height, 0, top, width, sampleHeight);
+  context?.drawImage(sample, (width - sampleWidth) / 2, top, sampleWidth, sampleHeight);
+  camera.setSource({ uri: canvas.toDataURL(), widthPx: width, heightPx: height });
 }
 
 defineState('capture-guide', {}, (page) => pressButton(page, /^Posture check/));
@@ -70,7 +79,7 @@ defineState('grading-detecting', {}, async (page) => {
 defineState('grading-graded', {}, gradePhoto);
 
 defineState('grading-landscape', {}, async (page) => {
-  await page.evaluate(setLandscapeSource);
+  await page.evaluate(setCanvasSource, { width: 1024, height: 768, scale: 0.75 });
   await setRoll(page, 5);
   await gradePhoto(page);
 });
@@ -102,9 +111,8 @@ defineState('grading-invalid-order', {}, async (page) => {
 });
 
 defineState('grading-step-back', {}, async (page) => {
+  await page.evaluate(setCanvasSource, { width: 768, height: 1024, scale: 0.55 });
   await gradePhoto(page);
-  await dragPoint(page, 'Hip', 0, -90);
-  await page.mouse.up();
 });
 
 defineState('grading-not-side-on', {}, async (page) => {

@@ -64,7 +64,7 @@ export function CameraFailed(): ReactElement {
   return (
     <CaptureMessage
       icon={TriangleAlert}
-      title="The camera didn't respond"
+      title="The camera stopped"
       message="Another app may be using it. Close that app, then try again."
     >
       <Button label="Try again" icon={RotateCw} onPress={capture.clearError} />

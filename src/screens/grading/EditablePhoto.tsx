@@ -18,6 +18,7 @@ interface EditablePhotoProps {
   readonly uri: string;
   readonly draft: CheckDraft;
   readonly mode: 'detecting' | 'fixed' | 'editable';
+  /** Null while the arrow buttons are hidden. */
   readonly selectedName: LandmarkName | null;
   readonly onSelect: (name: LandmarkName) => void;
   readonly onConfirm: (name: LandmarkName) => void;
@@ -37,7 +38,7 @@ export function EditablePhoto({
   const { grading } = useStores();
   const [drag, setDrag] = useState<{ name: LandmarkName; startDraft: CheckDraft } | null>(null);
   // The zoom must not change under the finger.
-  const viewport = usePhotoViewport(drag?.startDraft ?? draft, mode !== 'editable');
+  const viewport = usePhotoViewport(drag?.startDraft ?? draft, selectedName !== null);
   const hint = viewport.width >= MIN_WIDTH_FOR_FULL_HINT ? 'Drag to adjust' : 'Drag';
 
   return (

@@ -14,13 +14,13 @@ const EXPANDED_HEIGHT_FRACTION = 0.555;
 
 /**
  * Zooms to the torso, unless the points are still to be placed or the zoom would hide one.
- * Pass `isExpanded` when only a notice follows the photo, so that it can take more of the screen.
+ * When only a notice follows the photo, the photo takes more of the screen.
  */
-export function usePhotoViewport(draft: CheckDraft, isExpanded: boolean): Viewport {
+export function usePhotoViewport(draft: CheckDraft, hasControls: boolean): Viewport {
   const window = useWindowDimensions();
   const { hasLargeText } = useTheme();
   const frame = usePhotoFrameSize();
-  if (isExpanded && !hasLargeText) {
+  if (draft.zoomTarget === null && !hasControls && !hasLargeText) {
     const fullHeight = (frame.width * draft.imageHeightPx) / draft.imageWidthPx;
     const height = Math.min(fullHeight, window.height * EXPANDED_HEIGHT_FRACTION);
     return fitWholePhoto(draft, { ...frame, height });

@@ -1,0 +1,93 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { makeModelUnavailable } from '../../dev/fakes/poseModelFaults';
+import { dragPoint, getPhone, gradePhoto } from '../../scripts/browser/postureCheck';
+import { openPreview, pressButton } from '../../scripts/browser/previewPage';
+
+async function readScore(page: Page) {
+  return parseInt(await page.getByText(/^\d+ out of 100$/).innerText(), 10);
+}
+
+async function getPointBox(page: Page, label: string) {
+  return await page.getByRole('img', { name: `${label} point` }).boundingBox();
+}
+
+test('grades, adjusts and saves a check without a console error', async ({ page }) => {
+  const errors: string[] = [];
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  page.on('pageerror', (error) => errors.push(error.message));
+  await openPreview(page);
+  await gradePhoto(page);
+  await dragPoint(page, 'Ear', 20, 0);
+  await page.mouse.up();
+  const score = await readScore(page);
+
+  await pressButton(page, 'Save');
+  await pressButton(page, 'History');
+  await page.getByRole('tab', { name: 'Posture checks' }).click();
+  await pressButton(page, /^Friday 15 Jan/);
+
+  expect(await readScore(page)).toBe(score);
+  expect(errors).toEqual([]);
+});
+
+test('lowers the score while the ear is dragged forward', async ({ page }) => {
+  await openPreview(page);
+  await gradePhoto(page);
+  const detectedScore = await readScore(page);
+
+  await dragPoint(page, 'Ear', 20, 0);
+
+  await expect.poll(() => readScore(page)).toBeLessThan(detectedScore - 20);
+});
+
+test('moves a point with the finger, not to the finger', async ({ page }) => {
+  await openPreview(page);
+  await gradePhoto(page);
+  const start = await getPointBox(page, 'Hip');
+
+  // The press is 17 px left of and above the point.
+  await page.mouse.move(start.x + 5, start.y + 5);
+  await page.mouse.down();
+  await page.mouse.move(start.x + 45, start.y + 5, { steps: 40 });
+  await page.mouse.up();
+
+  const end = await getPointBox(page, 'Hip');
+  expect(Math.hypot(end.x - (start.x + 40), end.y - start.y)).toBeLessThan(4);
+});
+
+test('places the points by dragging when the model is unavailable', async ({ page }) => {
+  await openPreview(page);
+  await page.evaluate(makeModelUnavailable, await getPhone(page));
+  await gradePhoto(page);
+
+  for (const label of ['Ear', 'Shoulder', 'Hip']) {
+    await dragPoint(page, label, 6, 0);
+    await page.mouse.up();
+  }
+
+  await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
+});
+
+test.describe('on a small touch screen', () => {
+  test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
+
+  test('drags a point upward without scrolling the screen', async ({ page }) => {
+    await openPreview(page);
+    await gradePhoto(page);
+    const [earBox, hipBox] = [await getPointBox(page, 'Ear'), await getPointBox(page, 'Hip')];
+    const [x, y] = [hipBox.x + hipBox.width / 2, hipBox.y + hipBox.height / 2];
+    const session = await page.context().newCDPSession(page);
+
+    for (let step = 0; step <= 10; step++) {
+      const type = step === 0 ? 'touchStart' : 'touchMove';
+      await session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [{ x, y: y - step * 4 }],
+      });
+    }
+
+    await expect.poll(async () => (await getPointBox(page, 'Hip')).y).toBeLessThan(hipBox.y - 15);
+    expect(await getPointBox(page, 'Ear')).toEqual(earBox);
+  });
+});
