@@ -1,13 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCheck } from '../../dev/scenarios/records';
 import { SHORT_DISCLAIMER } from '../../src/domain/disclaimer';
 import { type PhoneOptions, readStorage } from '../support/createPhone';
-import { actOnPhone, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { pressButton, pressControl, renderApp } from '../support/renderApp';
 
 const FIRST = buildCheck('2027-03-01', 62, { photoFileName: 'first.jpg' });
 const SECOND = buildCheck('2027-03-05', 80);
 const LATEST = buildCheck('2027-03-08', 88, { photoFileName: 'latest.jpg' });
+
+/** History's list renders its next batch on a 50 ms timer, which must fire inside `act`. */
+async function flushListUpdates() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+}
 
 /** Opens the check of Monday 8 March. */
 async function renderDetail(options: PhoneOptions = {}) {
@@ -18,6 +23,7 @@ async function renderDetail(options: PhoneOptions = {}) {
   });
   await pressButton('History');
   await pressControl('tab', 'Posture checks');
+  await flushListUpdates();
   await pressButton(/^Monday 8 Mar/);
   return phone;
 }
@@ -25,7 +31,7 @@ async function renderDetail(options: PhoneOptions = {}) {
 /** Presses the confirmation sheet's button, which has the name of the row that opened it. */
 async function confirmDeletion(name: string) {
   await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await actOnPhone();
+  await flushListUpdates();
 }
 
 it('shows the photo, grade, angles and disclaimer', async () => {

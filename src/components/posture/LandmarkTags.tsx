@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '../../domain/posture/clamp';
 import { LANDMARK_NAMES, type Landmarks, needsPlacement } from '../../domain/posture/landmarks';
-import { clamp, toFramePoint, type Viewport } from '../../domain/posture/viewport';
+import { toFramePoint, type Viewport } from '../../domain/posture/viewport';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';

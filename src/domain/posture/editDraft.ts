@@ -1,4 +1,5 @@
 import { type CheckDraft, findDraftProblem } from './checkDraft';
+import { clamp } from './clamp';
 import {
   type DetectedLandmarks,
   LANDMARK_NAMES,
@@ -6,7 +7,6 @@ import {
   needsPlacement,
   type Point,
 } from './landmarks';
-import { clamp } from './viewport';
 
 function updateZoomTarget(draft: CheckDraft): CheckDraft {
   if (draft.zoomTarget !== null || findDraftProblem(draft) !== null) return draft;

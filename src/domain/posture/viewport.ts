@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { LANDMARK_NAMES, type Landmarks, type Point } from './landmarks';
 import type { PostureCheck } from './postureCheck';
 
@@ -19,10 +20,6 @@ export interface Viewport extends FrameSize {
 const TORSO_FRAME_FRACTION = 0.6;
 /** The head needs more space above the ear than the legs need below the hip. */
 const TORSO_CENTER_FRACTION = 0.53;
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Centers a photo shorter than the frame, and lets a longer one leave no gap at either end. */
 function limitOffset(offset: number, photoLength: number, frameLength: number): number {

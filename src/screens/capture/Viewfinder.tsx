@@ -4,7 +4,7 @@ import { useSnapshot } from 'valtio';
 
 import { AppText } from '../../components/AppText';
 import type { FrameSize } from '../../domain/posture/viewport';
-import { RADII } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useServices, useStores } from '../appContext';
 import { FigureOutline } from './FigureOutline';
@@ -39,7 +39,7 @@ export function Viewfinder({ width, height }: FrameSize): ReactElement {
           aria-label={`Photo in ${remainingSec}`}
           style={[styles.countdown, { backgroundColor: colors.scrim }]}
         >
-          <AppText variant="numeral" style={{ fontSize: digitSize, lineHeight: digitSize * 1.15 }}>
+          <AppText variant="numeral" style={{ fontSize: digitSize, lineHeight: digitSize * 1.08 }}>
             {remainingSec}
           </AppText>
         </View>
@@ -51,5 +51,12 @@ export function Viewfinder({ width, height }: FrameSize): ReactElement {
 const styles = StyleSheet.create({
   viewfinder: { borderRadius: RADII.card, overflow: 'hidden' },
   // It covers only the legs, so the user can still see whether ear and hip are in view.
-  countdown: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
+  countdown: {
+    position: 'absolute',
+    left: SPACING.gap,
+    right: SPACING.gap,
+    bottom: SPACING.gap,
+    alignItems: 'center',
+    borderRadius: RADII.small,
+  },
 });

@@ -24,6 +24,13 @@ interface EditablePhotoProps {
   readonly onConfirm: (name: LandmarkName) => void;
 }
 
+/** The state at touch-down, which fixes the zoom so that it cannot change under the finger. */
+interface Drag {
+  readonly name: LandmarkName;
+  readonly draft: CheckDraft;
+  readonly hasControls: boolean;
+}
+
 /** In a narrower frame the full hint would cover the hip. */
 const MIN_WIDTH_FOR_FULL_HINT = 330;
 
@@ -36,9 +43,9 @@ export function EditablePhoto({
   onConfirm,
 }: EditablePhotoProps): ReactElement {
   const { grading } = useStores();
-  const [drag, setDrag] = useState<{ name: LandmarkName; startDraft: CheckDraft } | null>(null);
-  // The zoom must not change under the finger.
-  const viewport = usePhotoViewport(drag?.startDraft ?? draft, selectedName !== null);
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const hasControls = selectedName !== null;
+  const viewport = usePhotoViewport(drag?.draft ?? draft, drag?.hasControls ?? hasControls);
   const hint = viewport.width >= MIN_WIDTH_FOR_FULL_HINT ? 'Drag to adjust' : 'Drag';
 
   return (
@@ -55,9 +62,10 @@ export function EditablePhoto({
           <LandmarkTags landmarks={draft} viewport={viewport} />
         </>
       )}
-      {mode === 'editable' && (
+      {/* A drag can change `mode`, and its handle must stay mounted until the finger lifts. */}
+      {(mode === 'editable' || drag) && (
         <>
-          {!drag && !selectedName && <Pill icon={Move} text={hint} isInCorner />}
+          {!drag && !hasControls && <Pill icon={Move} text={hint} isInCorner />}
           {LANDMARK_NAMES.map((name) => (
             <PointHandle
               key={name}
@@ -66,7 +74,7 @@ export function EditablePhoto({
               isSelected={name === selectedName}
               onPressIn={() => {
                 onSelect(name);
-                setDrag({ name, startDraft: draft });
+                setDrag({ name, draft, hasControls });
               }}
               onMove={({ x, y }) =>
                 grading.movePoint(name, { x: x / viewport.scale, y: y / viewport.scale })

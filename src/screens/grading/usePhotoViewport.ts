@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
 import { usePhotoFrameSize } from '../../components/posture/usePhotoFrameSize';
-import type { CheckDraft } from '../../domain/posture/checkDraft';
+import { type CheckDraft, findDraftProblem } from '../../domain/posture/checkDraft';
+import { clamp } from '../../domain/posture/clamp';
 import {
   areLandmarksVisible,
   fitTorso,
@@ -10,7 +11,8 @@ import {
 } from '../../domain/posture/viewport';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const EXPANDED_HEIGHT_FRACTION = 0.555;
+/** The header, a notice and the buttons. */
+const RESERVED_HEIGHT = 280;
 
 /**
  * Zooms to the torso, unless the points are still to be placed or the zoom would hide one.
@@ -20,9 +22,10 @@ export function usePhotoViewport(draft: CheckDraft, hasControls: boolean): Viewp
   const window = useWindowDimensions();
   const { hasLargeText } = useTheme();
   const frame = usePhotoFrameSize();
-  if (draft.zoomTarget === null && !hasControls && !hasLargeText) {
+  const hasOnlyNotice = !hasControls && findDraftProblem(draft) !== null;
+  if (hasOnlyNotice && draft.zoomTarget === null && !hasLargeText) {
     const fullHeight = (frame.width * draft.imageHeightPx) / draft.imageWidthPx;
-    const height = Math.min(fullHeight, window.height * EXPANDED_HEIGHT_FRACTION);
+    const height = clamp(window.height - RESERVED_HEIGHT, frame.height, fullHeight);
     return fitWholePhoto(draft, { ...frame, height });
   }
   const zoomed = draft.zoomTarget && fitTorso(draft.zoomTarget, draft, frame);

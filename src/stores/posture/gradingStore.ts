@@ -20,7 +20,7 @@ import type { StoreContext } from '../storeContext';
 import { createPoseDetector } from './poseDetector';
 import { saveCheck } from './saveCheck';
 
-export type ShutterContext = Omit<Exposure, 'imageWidthPx' | 'imageHeightPx'>;
+type ShutterContext = Omit<Exposure, 'imageWidthPx' | 'imageHeightPx'>;
 
 export interface UnsavedCheck {
   readonly photo: CapturedPhoto;
