@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { makeModelUnavailable } from '../../dev/fakes/poseModelFaults';
 import { UPRIGHT_LANDMARKS } from '../../dev/samples/samples';
 import { buildCheck } from '../../dev/scenarios/records';
 import { readStorage } from '../support/createPhone';
@@ -79,6 +80,20 @@ it('returns to Home with a toast after Save', async () => {
 
   expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
   expect(screen.getByText('Posture check saved')).toBeOnTheScreen();
+});
+
+it('returns to Home after saving a check that started in History', async () => {
+  const phone = await renderApp({ now: MONDAY_MORNING, prepare: makeModelUnavailable });
+  await pressButton('History');
+  await pressControl('tab', 'Posture checks');
+  await pressButton('Check my posture');
+  await pressButton('Take photo');
+  await takePhoto(phone);
+  await confirmPoints();
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
 });
 
 it('stores no file with Keep photo off', async () => {

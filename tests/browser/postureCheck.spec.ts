@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { makeModelUnavailable } from '../../dev/fakes/poseModelFaults';
 import { dragPoint, getPhone, gradePhoto } from '../../scripts/browser/postureCheck';
-import { openPreview, pressButton } from '../../scripts/browser/previewPage';
+import { advanceSeconds, openPreview, pressButton } from '../../scripts/browser/previewPage';
 
 async function readScore(page: Page) {
   return parseInt(await page.getByText(/^\d+ out of 100$/).innerText(), 10);
@@ -67,6 +67,21 @@ test('places the points by dragging when the model is unavailable', async ({ pag
   }
 
   await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
+});
+
+test('grades the new photo after Retake', async ({ page }) => {
+  await openPreview(page);
+  await gradePhoto(page);
+  await page.evaluate(() => {
+    const { camera, samplePhotos } = window.preview.phone;
+    camera.setSource(samplePhotos.slouched);
+  });
+
+  await pressButton(page, 'Retake');
+  await pressButton(page, 'Take photo');
+  await advanceSeconds(page, 10);
+
+  await expect(page.getByRole('img', { name: 'Grade F' })).toBeVisible();
 });
 
 test.describe('on a small touch screen', () => {

@@ -15,7 +15,7 @@ interface LeaveGrading {
   cancelDiscard: () => void;
 }
 
-const CHECK_ROUTE_NAMES = ['Capture', 'Grading'];
+const ROUTE_NAMES_AFTER_SAVE = ['Home', 'Session'];
 
 /** The ways out of Grading. The back button and gestures ask before they discard the check. */
 export function useLeaveGrading(): LeaveGrading {
@@ -41,7 +41,7 @@ export function useLeaveGrading(): LeaveGrading {
     if (!(await grading.save())) return;
     // Popping to Home would also close a session that a reminder opened during the save.
     navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ name }) => !CHECK_ROUTE_NAMES.includes(name));
+      const routes = state.routes.filter(({ name }) => ROUTE_NAMES_AFTER_SAVE.includes(name));
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
   }
