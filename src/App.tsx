@@ -24,8 +24,8 @@ function AppContent({ services }: AppProps): ReactElement | null {
   const { stores, problem } = useSnapshot(launchStore.state, { sync: true });
 
   useEffect(() => {
-    launchStore.launch();
     services.system.hideSplashScreen();
+    launchStore.launch();
     return launchStore.dispose;
   }, [launchStore, services]);
 

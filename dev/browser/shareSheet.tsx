@@ -13,7 +13,7 @@ function ShareSheet({ file }: { readonly file: SharedFile }): ReactElement {
       <form method="dialog">
         {isImage && <img src={uri} alt={fileName} />}
         <a href={uri} download={fileName}>
-          Download {fileName}
+          Download
         </a>
         <button>Close</button>
       </form>

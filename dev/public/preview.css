@@ -10,9 +10,10 @@ body {
 #root {
   display: flex;
 }
-/* A phone's scroll indicators take no layout space, and touch draws no focus ring. */
+/* A phone's scroll indicators take no layout space, and it has no focus ring or scroll anchoring. */
 * {
   outline: none;
+  overflow-anchor: none;
   scrollbar-width: none;
 }
 
@@ -112,4 +113,20 @@ body {
 }
 .share-sheet img {
   width: 100%;
+}
+.share-sheet :is(a, button) {
+  color: #1f4a45;
+  font: inherit;
+  font-weight: 600;
+  text-align: center;
+}
+.share-sheet button {
+  width: 100%;
+  padding: 12px;
+  border: 1px solid #85918c;
+  border-radius: 24px;
+  background: none;
+}
+.share-sheet::backdrop {
+  background: #0f1a1880;
 }

@@ -79,7 +79,7 @@ defineState('history-delete-failed', {}, async (page) => {
   await openSessions(page);
   await requestDeletion(page, /^Delete the/);
   await failNextWrite(page);
-  await pressButton(page, 'Delete session');
+  await pressButton(page, 'Delete reset');
 });
 
 defineState('history-checks', {}, openChecks);

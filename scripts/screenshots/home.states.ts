@@ -34,11 +34,13 @@ defineState('home-pause-sheet', {}, (page) => pressButton(page, PAUSE_ENTRY));
 defineState('home-paused', {}, async (page) => {
   await pressButton(page, PAUSE_ENTRY);
   await pressButton(page, /^1 hour/);
+  await relaunchWithPermission(page, 'granted');
 });
 
 defineState('home-day-off', { now: '2027-01-14T08:10' }, async (page) => {
   await pressButton(page, PAUSE_ENTRY);
   await pressButton(page, /^Take today off/);
+  await relaunchWithPermission(page, 'granted');
 });
 
 defineState('home-reminders-off', {}, async (page) => {

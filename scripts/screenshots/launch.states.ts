@@ -14,8 +14,9 @@ defineState('launch-newer-version', {}, (page) =>
 defineState('launch-unexpected-error', {}, (page) =>
   page.evaluate(() => {
     const { phone, relaunch } = window.preview;
-    // Home cannot format a date that does not exist.
-    const getLocalNow = (): { date: string; minute: number } => ({ date: 'invalid', minute: 0 });
-    relaunch(() => Object.assign(phone.clock, { getLocalNow }));
+    phone.system.hideSplashScreen = () => {
+      throw new Error('Injected error');
+    };
+    relaunch();
   }),
 );

@@ -85,6 +85,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.card,
     overflow: 'hidden',
   },
-  content: { padding: SPACING.margin, paddingTop: SPACING.large, gap: SPACING.gap },
-  footer: { paddingHorizontal: SPACING.margin, gap: SPACING.small },
+  content: {
+    paddingHorizontal: SPACING.margin,
+    paddingTop: SPACING.large,
+    paddingBottom: SPACING.gap,
+    gap: SPACING.gap,
+  },
+  footer: { paddingHorizontal: SPACING.margin, paddingTop: SPACING.small, gap: SPACING.small },
 });

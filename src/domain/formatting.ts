@@ -51,9 +51,19 @@ export function formatTime(minute: number, uses24HourClock: boolean): string {
   return format(instant, uses24HourClock ? 'HH:mm' : 'h:mm a');
 }
 
+/** Returns the two parts of `formatCount`, for setting them in different type. */
+export function splitCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): { value: string; suffix: string } {
+  return { value: count.toLocaleString('en'), suffix: count === 1 ? singular : plural };
+}
+
 /** Returns "1 reset" or "2 resets". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  const { value, suffix } = splitCount(count, singular, plural);
+  return `${value} ${suffix}`;
 }
 
 /** Returns "24 minutes", "2 hours" or "1 h 5 min". */

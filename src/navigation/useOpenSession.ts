@@ -10,8 +10,8 @@ export function useOpenSession(
   navigation: NavigationContainerRef<RootStackParamList>,
   isNavigationReady: boolean,
 ): void {
-  const { isOpen } = useSnapshot(useStores().session.state);
+  const sessionId = useSnapshot(useStores().session.state).player?.sessionId;
   useEffect(() => {
-    if (isNavigationReady && isOpen) navigation.navigate('Session');
-  }, [navigation, isNavigationReady, isOpen]);
+    if (isNavigationReady && sessionId !== undefined) navigation.navigate('Session');
+  }, [navigation, isNavigationReady, sessionId]);
 }

@@ -127,8 +127,8 @@ describe('deletion', () => {
       sessions: [buildSessionAt('2027-03-01', '09:50'), buildSessionAt('2027-03-01', '10:40')],
     });
 
-    await requestDeletion('Delete the 10:40 session on Monday 1 March');
-    await pressButton('Delete session');
+    await requestDeletion('Delete the 10:40 reset on Monday 1 March');
+    await pressButton('Delete reset');
 
     expect(listRowLabels()).toEqual(['09:50, Completed, 3 moves, 90 seconds']);
   });
@@ -149,7 +149,7 @@ describe('deletion', () => {
       nativeEvent: { actionName: 'delete' },
     });
 
-    expect(screen.getByRole('heading', { name: 'Delete this session?' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Delete this reset?' })).toBeOnTheScreen();
   });
 
   it('shows an error when the write fails', async () => {
@@ -157,18 +157,18 @@ describe('deletion', () => {
     await requestDeletion();
 
     phone.faults.failNextWrite();
-    await pressButton('Delete session');
+    await pressButton('Delete reset');
 
-    expect(screen.getByText("Couldn't delete the session. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't delete the reset. Please try again.")).toBeOnTheScreen();
   });
 
   it('keeps the sheet for a retry after a failed write', async () => {
     const phone = await openHistory({ sessions: [buildSession('2027-03-01')] });
     await requestDeletion();
     phone.faults.failNextWrite();
-    await pressButton('Delete session');
+    await pressButton('Delete reset');
 
-    await pressButton('Delete session');
+    await pressButton('Delete reset');
 
     expect(screen.getByText(/^No sessions yet/)).toBeVisible();
   });

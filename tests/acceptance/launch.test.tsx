@@ -36,3 +36,19 @@ it('opens the same history on Retry', async () => {
   expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
   expect(readStorage(phone).sessions.listFinished()).toEqual([session]);
 });
+
+it('recovers from an unexpected error on Retry', async () => {
+  // React also reports an error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  await renderApp({
+    prepare: ({ system }) =>
+      jest.spyOn(system, 'hideSplashScreen').mockImplementationOnce(() => {
+        throw new Error('Injected error');
+      }),
+  });
+  expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
+});

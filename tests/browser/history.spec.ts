@@ -24,7 +24,7 @@ test('deletes a swiped session after confirmation', async ({ page }) => {
   await swipeLeft(getSessionRow(page, 0));
 
   await getDeleteButtons(page).click();
-  await pressButton(page, 'Delete session');
+  await pressButton(page, 'Delete reset');
 
   await expect(page.getByRole('heading', { name: 'Today, 4 completed' })).toBeVisible();
 });
@@ -35,7 +35,7 @@ test('closes a swiped row when another one is swiped', async ({ page }) => {
   await swipeLeft(getSessionRow(page, 1));
 
   await expect(getDeleteButtons(page)).toHaveCount(1);
-  await expect(getDeleteButtons(page)).toHaveAccessibleName(/12:20 session/);
+  await expect(getDeleteButtons(page)).toHaveAccessibleName(/12:20 reset/);
 });
 
 test('closes a swiped row when editing starts', async ({ page }) => {
@@ -43,7 +43,7 @@ test('closes a swiped row when editing starts', async ({ page }) => {
 
   await pressButton(page, 'Edit list');
 
-  await expect(page.getByRole('button', { name: /13:10 session on Friday/ })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /13:10 reset on Friday/ })).toHaveCount(1);
 });
 
 test('reveals Delete instead of opening a swiped check', async ({ page }) => {

@@ -111,7 +111,7 @@ describe('a failed write', () => {
 
     stores.session.start(null);
 
-    expect(stores.session.state.isOpen).toBe(false);
+    expect(stores.session.state).toEqual({ player: null, summary: null });
     expect(stores.toasts.state.latest?.message).toBe(
       "Couldn't start your reset. Please try again.",
     );

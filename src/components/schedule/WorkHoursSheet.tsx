@@ -76,5 +76,5 @@ export function WorkHoursSheet({
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.margin },
-  footer: { gap: SPACING.gap, paddingTop: SPACING.small },
+  footer: { gap: SPACING.gap },
 });

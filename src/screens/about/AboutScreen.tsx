@@ -60,7 +60,7 @@ export function AboutScreen(): ReactElement {
           <RowContent key={fact.title} {...fact} />
         ))}
       </RowGroup>
-      <RowGroup title="Licences">
+      <RowGroup title="Licenses">
         {CREDITS.map((credit) => (
           <ActionRow
             key={credit.name}

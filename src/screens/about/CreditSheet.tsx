@@ -27,7 +27,7 @@ export function CreditSheet({ credit, onClose }: CreditSheetProps): ReactElement
     <Sheet
       title={credit.name}
       onDismiss={onClose}
-      footer={<Button label="Close" variant="outline" onPress={onClose} style={styles.close} />}
+      footer={<Button label="Close" variant="outline" onPress={onClose} />}
     >
       {credit.attributions.map(({ licenseId, notices }) => (
         <Fragment key={licenseId}>
@@ -54,5 +54,4 @@ export function CreditSheet({ credit, onClose }: CreditSheetProps): ReactElement
 
 const styles = StyleSheet.create({
   notices: { gap: SPACING.gap },
-  close: { marginTop: SPACING.small },
 });

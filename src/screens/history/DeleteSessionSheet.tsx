@@ -29,15 +29,15 @@ export function DeleteSessionSheet(props: DeleteSessionSheetProps): ReactElement
   const { hasLargeText } = useTheme();
   const streak = useSnapshot(progress.state).streaks.current;
   const time = useTimeFormatter()(session.startMinute);
-  const message = `The ${time} session on ${formatDate(session.localDate, 'long')} will be deleted for good.`;
+  const message = `The ${time} reset on ${formatDate(session.localDate, 'long')} will be deleted for good.`;
   const warning = `Your streak will change from ${streak} to ${formatCount(streakAfter, 'workday')}.`;
   const changesStreak = streakAfter !== streak;
   return (
     <ConfirmSheet
-      title="Delete this session?"
+      title="Delete this reset?"
       // Large text would push a warning below the message out of view.
       message={changesStreak && hasLargeText ? `${warning} ${message}` : message}
-      confirmLabel="Delete session"
+      confirmLabel="Delete reset"
       onConfirm={() => {
         if (history.sessions.deleteSession(session)) onClose();
       }}

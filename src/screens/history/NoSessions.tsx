@@ -4,14 +4,15 @@ import { useSnapshot } from 'valtio';
 import { DeskScene } from '../../components/figure/DeskScene';
 import { useIllustrationSize } from '../../components/figure/useIllustrationSize';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
+import { listSlotMinutes } from '../../domain/schedule/schedule';
 import { useTimeFormatter } from '../../theme/useTimeFormatter';
 import { useStores } from '../appContext';
 import { EmptyStateButton } from './EmptyStateButton';
 
 export function NoSessions(): ReactElement {
   const { settings, session } = useStores();
-  const { startMinute, intervalMinutes } = useSnapshot(settings.state).schedule;
-  const firstSlotTime = useTimeFormatter()(startMinute + intervalMinutes);
+  const { schedule } = useSnapshot(settings.state);
+  const [firstSlotTime = ''] = listSlotMinutes(schedule).map(useTimeFormatter());
   return (
     <IllustratedMessage
       illustration={<DeskScene size={useIllustrationSize(234)} />}

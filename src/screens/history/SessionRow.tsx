@@ -34,7 +34,7 @@ export function SessionRow({ session, isEditing, onDelete }: SessionRowProps): R
   return (
     <DeletableRow
       label={`${time}, ${name}, ${moves}, ${formatCount(secondsActive, 'second')}`}
-      deleteLabel={`Delete the ${time} session on ${formatDate(localDate, 'long')}`}
+      deleteLabel={`Delete the ${time} reset on ${formatDate(localDate, 'long')}`}
       isEditing={isEditing}
       onDelete={() => onDelete(session)}
     >

@@ -16,7 +16,8 @@ import { useStores } from '../appContext';
 
 /** The window width that the texts and margins need beside the figure. */
 const TEXT_COLUMN_WIDTH = { with24HourClock: 208, with12HourClock: 236 };
-const MAX_FIGURE_SIZE = 182;
+/** At the smallest size the figure fits below the time. */
+const FIGURE_SIZE = { min: 112, max: 182 };
 
 function NextResetText(): ReactElement {
   const { clock, progress } = useStores();
@@ -53,7 +54,8 @@ export function NextResetCard(): ReactElement {
   const { session } = useStores();
   const { hasLargeText, isDark, uses24HourClock } = useTheme();
   const textWidth = TEXT_COLUMN_WIDTH[uses24HourClock ? 'with24HourClock' : 'with12HourClock'];
-  const figureSize = Math.min(MAX_FIGURE_SIZE, useWindowDimensions().width - textWidth);
+  const freeWidth = useWindowDimensions().width - textWidth;
+  const figureSize = Math.max(FIGURE_SIZE.min, Math.min(FIGURE_SIZE.max, freeWidth));
   return (
     <Card fill="mintTint">
       {!hasLargeText && (
@@ -63,7 +65,7 @@ export function NextResetCard(): ReactElement {
       )}
       <View style={[styles.texts, !hasLargeText && { marginRight: figureSize - 50 }]}>
         <NextResetText />
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxScale={1.7}>
           {MOVE_COUNT} moves · {SESSION_DURATION_SEC} seconds
         </AppText>
       </View>

@@ -19,10 +19,6 @@ export function ReminderBanner(): ReactElement | null {
   const formatPauseEnd = usePauseEndFormatter();
   const status = useReminderStatus();
 
-  function enableReminders(): void {
-    if (settings.updateSettings({ areRemindersEnabled: true })) void reminders.requestPermission();
-  }
-
   switch (status) {
     case 'active':
       return null;
@@ -34,7 +30,7 @@ export function ReminderBanner(): ReactElement | null {
           title="Reminders are off"
           message="Nothing will nudge you."
           actionLabel="Turn on"
-          onAction={enableReminders}
+          onAction={() => reminders.setEnabled(true)}
         />
       );
     case 'not_permitted':

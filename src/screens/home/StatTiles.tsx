@@ -7,11 +7,11 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useSnapshot } from 'valtio';
 
-import { formatDate } from '../../domain/formatting';
+import { StatTile } from '../../components/StatTile';
+import { TileRow } from '../../components/TileRow';
+import { formatDate, splitCount } from '../../domain/formatting';
 import { describeScoreChange, getScoreDirection } from '../../domain/posture/scoreChange';
 import { useStores } from '../appContext';
-import { StatTile } from './StatTile';
-import { TileRow } from './TileRow';
 
 const TREND_ICONS = {
   up: { icon: TrendingUp, iconColor: 'success' },
@@ -23,13 +23,10 @@ const TREND_ICONS = {
 function StreakTile(): ReactElement {
   const navigation = useNavigation();
   const streak = useSnapshot(useStores().progress.state).streaks.current;
-  const unit = streak === 1 ? 'workday' : 'workdays';
   return (
     <StatTile
       title="Streak"
-      value={String(streak)}
-      detail={unit}
-      label={`Streak: ${streak} ${unit}`}
+      {...splitCount(streak, 'workday')}
       icon={Flame}
       iconColor={streak > 0 ? 'accent' : 'secondaryText'}
       onPress={() => navigation.navigate('History', { tab: 'sessions' })}
@@ -47,8 +44,8 @@ function GradeTile(): ReactElement {
     <StatTile
       title="Latest grade"
       value={latest?.letter ?? '—'}
-      detail={detail}
-      label={`Latest grade: ${[latest?.letter, detail, change].filter(Boolean).join(', ')}`}
+      suffix={detail}
+      spokenValue={[latest?.letter, detail, change].filter(Boolean).join(', ')}
       {...TREND_ICONS[direction]}
       onPress={() => navigation.navigate('History', { tab: 'checks' })}
     />

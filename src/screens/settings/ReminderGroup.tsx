@@ -24,11 +24,6 @@ export function ReminderGroup(): ReactElement {
   const [isWorkdayChangeRefused, setIsWorkdayChangeRefused] = useState(false);
   const upcomingDayOffCount = [...history.daysOff].filter((date) => date >= today).length;
 
-  function setRemindersEnabled(areRemindersEnabled: boolean): void {
-    const isSaved = settingsStore.updateSettings({ areRemindersEnabled });
-    if (isSaved && areRemindersEnabled) void reminders.requestPermission();
-  }
-
   function saveWorkdays(workdays: Weekday[]): void {
     setIsWorkdayChangeRefused(workdays.length === 0);
     if (workdays.length > 0) settingsStore.saveSchedule({ ...schedule, workdays });
@@ -46,7 +41,7 @@ export function ReminderGroup(): ReactElement {
         icon={Bell}
         title="Reminders"
         isOn={settings.areRemindersEnabled}
-        onChange={setRemindersEnabled}
+        onChange={reminders.setEnabled}
       />
       {settings.areRemindersEnabled && permission === 'denied' && (
         <ActionRow

@@ -44,10 +44,10 @@ export function createSessionListStore(
     deleteSession({ id }) {
       const isDeleted = context.commit({
         changes: ['sessions'],
-        errorMessage: "Couldn't delete the session. Please try again.",
+        errorMessage: "Couldn't delete the reset. Please try again.",
         write: () => sessions.delete(id),
       });
-      if (isDeleted) context.toasts.showSuccess('Session deleted');
+      if (isDeleted) context.toasts.showSuccess('Reset deleted');
       return isDeleted;
     },
   };

@@ -22,6 +22,8 @@ export interface ReminderStore {
   readonly state: { readonly permission: PermissionStatus | null };
   /** Shows the OS prompt if it can be shown. */
   requestPermission: () => Promise<void>;
+  /** Turning reminders on also requests the permission. */
+  setEnabled: (areRemindersEnabled: boolean) => void;
   snooze: (slotMinute: number | null) => Promise<void>;
   sendTestReminder: () => Promise<void>;
   /** Resolves when all scheduling that was requested before the call is done. */
@@ -31,7 +33,7 @@ export interface ReminderStore {
 export function createReminderStore(
   context: StoreContext,
   clockStore: ClockStore,
-  { state: settingsState }: SettingsStore,
+  { state: settingsState, updateSettings }: SettingsStore,
 ): ReminderStore {
   const { toasts } = context;
   const { notifications, clock, system } = context.services;
@@ -74,6 +76,13 @@ export function createReminderStore(
     });
   }
 
+  async function requestPermission(): Promise<void> {
+    await enqueueTask("Couldn't ask for notifications. Please try again.", async () => {
+      state.permission = await notifications.requestPermission();
+    });
+    await syncReminders();
+  }
+
   async function scheduleSnooze(slotMinute: number | null): Promise<void> {
     const nowMinute = clock.getLocalNow().minute;
     const problem =
@@ -114,11 +123,9 @@ export function createReminderStore(
 
   return {
     state,
-    async requestPermission() {
-      await enqueueTask("Couldn't ask for notifications. Please try again.", async () => {
-        state.permission = await notifications.requestPermission();
-      });
-      await syncReminders();
+    requestPermission,
+    setEnabled(areRemindersEnabled) {
+      if (updateSettings({ areRemindersEnabled }) && areRemindersEnabled) void requestPermission();
     },
     snooze: (slotMinute) =>
       enqueueTask("Couldn't snooze this reminder.", () => scheduleSnooze(slotMinute)),

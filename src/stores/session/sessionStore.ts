@@ -21,8 +21,6 @@ export interface SessionSummary {
 interface SessionState {
   player: PlayerState | null;
   summary: SessionSummary | null;
-  /** True while either is set. */
-  readonly isOpen: boolean;
 }
 
 export interface SessionStore extends Omit<SessionRun, 'endIfExpired'> {
@@ -40,13 +38,7 @@ export function createSessionStore(
   progress: ProgressStore,
 ): SessionStore {
   const { notifications, feedback, system } = context.services;
-  const state = proxy<SessionState>({
-    player: null,
-    summary: null,
-    get isOpen() {
-      return this.player !== null || this.summary !== null;
-    },
-  });
+  const state = proxy<SessionState>({ player: null, summary: null });
   const recorder = createSessionRecorder(context);
   const timer = createTimer(context);
   let run: SessionRun | null = null;
@@ -98,7 +90,7 @@ export function createSessionStore(
   context.onForeground(retrySave);
   context.onForeground(() => run?.endIfExpired());
   context.doNotDisturb.holdWhile(() => state.player !== null);
-  context.unsavedWork.holdWhile(() => state.isOpen || unsavedSession !== null);
+  context.unsavedWork.holdWhile(() => Boolean(state.player ?? state.summary ?? unsavedSession));
 
   return {
     state,

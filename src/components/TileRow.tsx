@@ -1,8 +1,8 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
+import { SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 
 /** Tiles of equal width side by side, stacked with large text. */
 export function TileRow({ children }: PropsWithChildren): ReactElement {
