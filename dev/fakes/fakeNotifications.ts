@@ -12,7 +12,7 @@ interface PendingReminder extends Reminder {
   readonly isSoundOn: boolean;
 }
 
-export interface DeliveredReminder extends PendingReminder {
+interface DeliveredReminder extends PendingReminder {
   readonly deliveredAt: LocalDateTime;
 }
 

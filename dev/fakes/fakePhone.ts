@@ -1,6 +1,7 @@
 import type { StoreServices } from '../../src/services/appServices';
 import type { CapturedPhoto } from '../../src/services/cameraService';
 import type { PhotoStorage } from '../../src/services/photoStorage';
+import type { SampleName } from '../samples/samples';
 import { createDatabaseFile, type DatabaseFile } from './databaseFile';
 import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import { createFakeClock, type FakeClock } from './fakeClock';
@@ -10,8 +11,6 @@ import { createFakePhotoStorage, type FakePhotoStorage } from './fakePhotoStorag
 import { createFakeSharing, type FakeSharing, type SharingHost } from './fakeSharing';
 import { createFakeSystem, type FakeSystem } from './fakeSystem';
 import { createFaultInjector, type FaultInjector } from './faultInjector';
-
-export type SampleName = 'upright' | 'slouched';
 
 /** What differs between running the fakes in Node and in a browser. */
 export interface FakeHost extends SharingHost {

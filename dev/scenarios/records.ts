@@ -5,7 +5,12 @@ import { formatTime } from '../../src/domain/formatting';
 import { computeGrade } from '../../src/domain/posture/grade';
 import type { PostureCheck } from '../../src/domain/posture/postureCheck';
 import { finalizeCheckpoint, type Session } from '../../src/domain/session/session';
-import { SAMPLE_SIZE, UPRIGHT_LANDMARKS } from '../samples/samples';
+import {
+  getSampleName,
+  SAMPLE_SIZE,
+  SLOUCHED_LANDMARKS,
+  UPRIGHT_LANDMARKS,
+} from '../samples/samples';
 
 const ACTIVE_SECONDS_BY_MOVE_COUNT = [8, 20, 50, 90];
 
@@ -32,8 +37,9 @@ export function buildCheck(
   score = 88,
   overrides: Partial<PostureCheck> = {},
 ): PostureCheck {
-  const { ear, shoulder, hip } = UPRIGHT_LANDMARKS;
-  const headAngleDeg = (100 - score) / 2 - computeGrade(UPRIGHT_LANDMARKS, 0).trunkAngleDeg;
+  const drawn = getSampleName(score) === 'upright' ? UPRIGHT_LANDMARKS : SLOUCHED_LANDMARKS;
+  const { ear, shoulder, hip } = drawn;
+  const headAngleDeg = (100 - score) / 2 - computeGrade(drawn, 0).trunkAngleDeg;
   const earX = shoulder.x + (shoulder.y - ear.y) * Math.tan((headAngleDeg * Math.PI) / 180);
   const landmarks = { ear: { ...ear, x: earX }, shoulder, hip };
   return {

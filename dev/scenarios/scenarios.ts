@@ -24,10 +24,10 @@ function buildDaySessions(date: LocalDate, now: LocalDateTime): Session[] {
     .map((startMinute) => buildSession(date, { startMinute }));
 }
 
-/** Scores rise from the low 60s to the high 80s, with some noise. */
+/** Scores rise from the 50s to the high 80s, with some noise. */
 function buildImprovingChecks(dates: readonly LocalDate[]): PostureCheck[] {
   return dates.map((date, index) => {
-    const score = Math.round(62 + (24 * (index + 1)) / dates.length) + (index % 2 === 0 ? -2 : 2);
+    const score = Math.round(52 + (34 * (index + 1)) / dates.length) + (index % 2 === 0 ? -2 : 2);
     return buildCheck(date, score, {
       photoFileName: index % 5 === 0 && index > 0 ? null : `${date}.jpg`,
     });

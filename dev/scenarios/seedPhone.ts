@@ -5,6 +5,7 @@ import type { Session } from '../../src/domain/session/session';
 import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings';
 import { openStorage } from '../../src/storage/openStorage';
 import type { FakePhone } from '../fakes/fakePhone';
+import { getSampleName } from '../samples/samples';
 
 /** The stored state of a phone whose user finished onboarding and allowed notifications. */
 export interface Seed {
@@ -16,8 +17,6 @@ export interface Seed {
   /** A check with a `photoFileName` gets a sample photo as that file. */
   readonly checks?: readonly PostureCheck[];
 }
-
-const MIN_UPRIGHT_SCORE = 70;
 
 export function seedPhone(phone: FakePhone, seed: Seed): void {
   const { onboardedAt, daysOff = [], sessions = [], checks = [] } = seed;
@@ -36,7 +35,7 @@ export function seedPhone(phone: FakePhone, seed: Seed): void {
   });
   storage.close();
   for (const { photoFileName, score } of checks) {
-    const sample = phone.samplePhotos[score >= MIN_UPRIGHT_SCORE ? 'upright' : 'slouched'];
+    const sample = phone.samplePhotos[getSampleName(score)];
     if (photoFileName !== null) phone.photos.files.set(photoFileName, sample.uri);
   }
   phone.notifications.setPermission('granted');

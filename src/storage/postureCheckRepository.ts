@@ -1,7 +1,6 @@
 import type { LocalDate } from '../domain/calendar';
 import type { Landmarks } from '../domain/posture/landmarks';
-import type { PostureCheck } from '../domain/posture/postureCheck';
-import type { DatedScore } from '../domain/posture/trend';
+import type { DatedScore, PostureCheck } from '../domain/posture/postureCheck';
 import type { SqlDatabase, SqlValue } from '../services/sqlDatabase';
 
 export interface PostureCheckRepository {

@@ -81,7 +81,7 @@ it('updates the selected month after a deletion', async () => {
   await pressButton('Previous month');
 
   await pressButton('Edit list');
-  await pressButton(/session on Monday 1 March$/);
+  await pressButton(/reset on Monday 1 March$/);
   await pressButton('Delete reset');
 
   expect(getDay('Monday 1 March: missed')).toBeVisible();

@@ -179,7 +179,7 @@ describe('deletion', () => {
       sessions: FIRST_WEEK.map((date) => buildSession(date)),
     });
 
-    await requestDeletion(/session on Wednesday 3 March$/);
+    await requestDeletion(/reset on Wednesday 3 March$/);
 
     expect(screen.getByText('Your streak will change from 5 to 2 workdays.')).toBeOnTheScreen();
   });

@@ -12,7 +12,7 @@ import { exportText, importText } from './transferHistory';
 export type RunningApp = Awaited<ReturnType<typeof launchOnPhone>> & { exportedText?: string };
 
 /** `run` returns the identifiers of the records that the user asked to delete or replace. */
-export interface UserAction {
+interface UserAction {
   run: (app: RunningApp) => Promise<string[] | void> | string[] | void;
 }
 

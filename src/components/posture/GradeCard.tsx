@@ -3,12 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '../../domain/calendar';
 import { type Grade, MAX_SCORE } from '../../domain/posture/grade';
-import {
-  type DatedScore,
-  describeChangeSince,
-  formatAngle,
-  getPostureTip,
-} from '../../domain/posture/gradeText';
+import { describeChangeSince, formatAngle, getPostureTip } from '../../domain/posture/gradeText';
+import type { DatedScore } from '../../domain/posture/postureCheck';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';

@@ -1,9 +1,7 @@
 import { formatRelativeDate } from '../formatting';
 import { type Grade, MAX_SCORE } from './grade';
-import type { PostureCheck } from './postureCheck';
+import type { DatedScore } from './postureCheck';
 import { describeScoreChange, getScoreDirection } from './scoreChange';
-
-export type DatedScore = Pick<PostureCheck, 'localDate' | 'score'>;
 
 /** Returns "About the same as Monday" or "Up 8 points since Fri 8 Jan". */
 export function describeChangeSince(previous: DatedScore | null, current: DatedScore): string {

@@ -15,3 +15,5 @@ export interface PostureCheck extends Landmarks, Grade {
   readonly cameraRollDeg: number;
   readonly isManuallyAdjusted: boolean;
 }
+
+export type DatedScore = Pick<PostureCheck, 'localDate' | 'score'>;

@@ -1,14 +1,10 @@
 import { type LocalDate, toDayNumber } from '../calendar';
+import type { DatedScore } from './postureCheck';
 
 export type TrendRange = 'month' | 'year' | 'all';
 
 /** Each range ends at the latest check, so a long break never empties the chart. */
 export const TREND_RANGE_DAYS: Record<TrendRange, number> = { month: 31, year: 365, all: Infinity };
-
-export interface DatedScore {
-  readonly localDate: LocalDate;
-  readonly score: number;
-}
 
 export interface TrendPoint {
   /** From 0 at the first point to 1 at the last, in proportion to time. A single point is at 0.5. */
