@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   readonly label: string;
+  /** What the button changes. A screen reader says it again after each press. */
+  readonly valueText?: string;
   readonly icon: LucideIcon;
   readonly onPress: () => void;
   /** Use `background` on a card. */
@@ -19,6 +21,7 @@ interface IconButtonProps {
 
 export function IconButton({
   label,
+  valueText,
   icon,
   onPress,
   fill = 'surface',
@@ -28,6 +31,7 @@ export function IconButton({
   return (
     <Touchable
       label={label}
+      aria-valuetext={valueText}
       onPress={onPress}
       disabled={isDisabled}
       style={[styles.button, { backgroundColor: colors[fill] }, isDisabled && styles.disabled]}

@@ -26,23 +26,18 @@ export function PeriodPicker(props: PeriodPickerProps): ReactElement {
       <IconButton
         label={`Previous ${periodName}`}
         icon={ChevronLeft}
+        valueText={title}
         fill={buttonFill}
         isDisabled={!hasPrevious}
         onPress={onPrevious}
       />
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant="heading"
-        maxScale={1.25}
-        isCentered
-        style={styles.title}
-      >
+      <AppText role="heading" variant="heading" maxScale={1.25} isCentered style={styles.title}>
         {title}
       </AppText>
       <IconButton
         label={`Next ${periodName}`}
         icon={ChevronRight}
+        valueText={title}
         fill={buttonFill}
         isDisabled={!hasNext}
         onPress={onNext}

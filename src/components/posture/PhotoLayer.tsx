@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ImageSize, Viewport } from '../../domain/posture/viewport';
 
@@ -13,18 +14,17 @@ interface PhotoLayerProps {
 export function PhotoLayer({ uri, image, viewport }: PhotoLayerProps): ReactElement {
   const { scale, left, top } = viewport;
   return (
-    <Image
-      source={{ uri }}
-      // A cached copy would outlive the photo's deletion.
-      cachePolicy="none"
-      accessibilityLabel=""
-      style={{
-        position: 'absolute',
-        left,
-        top,
-        width: image.imageWidthPx * scale,
-        height: image.imageHeightPx * scale,
-      }}
-    />
+    // The wrapper moves, because expo-image loads the file again when its own props change.
+    <View style={[styles.layer, { transform: [{ translateX: left }, { translateY: top }] }]}>
+      <Image
+        source={{ uri }}
+        // A cached copy would outlive the photo's deletion.
+        cachePolicy="none"
+        accessibilityLabel=""
+        style={{ width: image.imageWidthPx * scale, height: image.imageHeightPx * scale }}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', left: 0, top: 0 } });

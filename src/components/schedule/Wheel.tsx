@@ -61,7 +61,8 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
         nestedScrollEnabled
         scrollsToTop={false}
         showsVerticalScrollIndicator={false}
-        snapToInterval={WHEEL_ROW_HEIGHT}
+        // Android truncates `snapToInterval` to whole pixels, and the error adds up over the rows.
+        snapToOffsets={options.map((_, index) => index * WHEEL_ROW_HEIGHT)}
         decelerationRate="fast"
         scrollEventThrottle={16}
         contentContainerStyle={{ paddingVertical: (height - WHEEL_ROW_HEIGHT) / 2 }}

@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps, CapturedPhoto } from '../../services/cameraService';
 import { takePhoto } from './takePhoto';
@@ -15,8 +15,9 @@ export function CameraPreview({ facing, onReady, onError }: CameraPreviewProps):
 
   return (
     <CameraView
-      // iOS calls onCameraReady once per native view, so each facing gets its own.
-      key={facing}
+      // iOS calls onCameraReady once per native view, so each facing gets its own. On Android,
+      // destroying the old view would unbind the new view's camera.
+      key={Platform.OS === 'ios' ? facing : undefined}
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       facing={facing}

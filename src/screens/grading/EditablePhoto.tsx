@@ -24,11 +24,14 @@ interface EditablePhotoProps {
   readonly onConfirm: (name: LandmarkName) => void;
 }
 
-/** The state at touch-down, which fixes the zoom so that it cannot change under the finger. */
+/**
+ * The state at touch-down. It fixes the zoom, which must not change under the finger, and the order
+ * of the handles, because iOS cancels the touch of a view whose `zIndex` changes.
+ */
 interface Drag {
   readonly name: LandmarkName;
   readonly draft: CheckDraft;
-  readonly hasControls: boolean;
+  readonly selectedName: LandmarkName | null;
 }
 
 /** In a narrower frame the full hint would cover the hip. */
@@ -44,8 +47,9 @@ export function EditablePhoto({
 }: EditablePhotoProps): ReactElement {
   const { grading } = useStores();
   const [drag, setDrag] = useState<Drag | null>(null);
-  const hasControls = selectedName !== null;
-  const viewport = usePhotoViewport(drag?.draft ?? draft, drag?.hasControls ?? hasControls);
+  const settled = drag ?? { draft, selectedName };
+  const hasControls = settled.selectedName !== null;
+  const viewport = usePhotoViewport(settled.draft, hasControls);
   const hint = viewport.width >= MIN_WIDTH_FOR_FULL_HINT ? 'Drag to adjust' : 'Drag';
 
   return (
@@ -71,10 +75,10 @@ export function EditablePhoto({
               key={name}
               label={describePoint(draft, name)}
               position={toFramePoint(draft[name], viewport)}
-              isSelected={name === selectedName}
+              isSelected={name === settled.selectedName}
               onPressIn={() => {
                 onSelect(name);
-                setDrag({ name, draft, hasControls });
+                setDrag({ name, draft, selectedName });
               }}
               onMove={({ x, y }) =>
                 grading.movePoint(name, { x: x / viewport.scale, y: y / viewport.scale })
