@@ -21,17 +21,10 @@ export function ControlPanel({ controls }: { readonly controls: PreviewControls 
     .map(({ trigger }) => computeTriggerDelayMs(trigger, clock));
   const { fontScale, uses24HourClock } = system.getPreferences();
 
-  /** Makes a change as the user would: outside the app, before returning to it. */
-  function changeInBackground(change: () => void): void {
-    system.setVisibility('background');
-    change();
-    system.setVisibility('foreground');
-  }
-
   function renderPermissionButton(name: string, permission: FakePermission): ReactElement {
     const status = permission.isDenied() ? 'granted' : 'denied';
     return (
-      <button onClick={() => changeInBackground(() => permission.setPermission(status))}>
+      <button onClick={() => system.runInBackground(() => permission.setPermission(status))}>
         {permission.isDenied() ? 'Allow' : 'Deny'} {name}
       </button>
     );
@@ -47,7 +40,7 @@ export function ControlPanel({ controls }: { readonly controls: PreviewControls 
           type="datetime-local"
           aria-label="Set the clock"
           onChange={({ target: { value } }) => {
-            if (value) changeInBackground(() => clock.setTime(value));
+            if (value) system.runInBackground(() => clock.setTime(value));
           }}
         />
         <button onClick={() => clock.advance(10 * millisecondsInSecond)}>+10 s</button>

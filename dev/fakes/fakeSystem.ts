@@ -13,6 +13,8 @@ import { createListeners } from './listeners';
 export interface FakeSystem extends SystemService {
   getVisibility: () => AppVisibility;
   setVisibility: (visibility: AppVisibility) => void;
+  /** Moves the app to the background, runs `task` there, and returns to the foreground. */
+  runInBackground: (task?: () => void) => void;
   setPreferences: (changes: Partial<SystemPreferences>) => void;
   /** Starts a new process in the foreground and in the clock's current time zone. */
   startProcess: () => void;
@@ -33,12 +35,19 @@ export function createFakeSystem(clock: FakeClock, clearCaches: () => void): Fak
   let launchTimeZone = clock.getTimeZone();
   let openSettingsCount = 0;
 
+  function setVisibility(newVisibility: AppVisibility): void {
+    if (newVisibility === visibility) return;
+    visibility = newVisibility;
+    visibilityListeners.emit(visibility);
+  }
+
   return {
     getVisibility: () => visibility,
-    setVisibility(newVisibility) {
-      if (newVisibility === visibility) return;
-      visibility = newVisibility;
-      visibilityListeners.emit(visibility);
+    setVisibility,
+    runInBackground(task) {
+      setVisibility('background');
+      task?.();
+      setVisibility('foreground');
     },
     subscribeToVisibility: visibilityListeners.subscribe,
     getPreferences: () => preferences,

@@ -1,15 +1,14 @@
-import { resolve } from 'node:path';
-
 import { loadNodePoseModel } from '../pose/loadNodePoseModel';
 import { readNodePixels } from '../pose/readNodePixels';
+import { SAMPLE_PATHS } from '../samples/samplePaths';
 import { SAMPLE_SIZE } from '../samples/samples';
 import type { FakeHost } from './fakePhone';
 
 /** Node cannot render a view, so a "PNG" here is a description of the requested size. */
 export const NODE_HOST: FakeHost = {
   samplePhotos: {
-    upright: { uri: resolve(__dirname, '../samples/sample-upright.png'), ...SAMPLE_SIZE },
-    slouched: { uri: resolve(__dirname, '../samples/sample-slouched.png'), ...SAMPLE_SIZE },
+    upright: { uri: SAMPLE_PATHS.upright, ...SAMPLE_SIZE },
+    slouched: { uri: SAMPLE_PATHS.slouched, ...SAMPLE_SIZE },
   },
   readPixels: (photo, maxSidePx) => readNodePixels(photo.uri, maxSidePx),
   loadPoseModel: loadNodePoseModel,

@@ -8,7 +8,7 @@ export function adaptSqlJsDatabase(
   database: Database,
   faults: FaultInjector,
 ): Omit<SqlDatabase, 'close'> {
-  function withStatement<Result>(sql: string, task: (statement: Statement) => Result): Result {
+  function runWithStatement<Result>(sql: string, task: (statement: Statement) => Result): Result {
     const statement = database.prepare(sql);
     try {
       return task(statement);
@@ -18,7 +18,7 @@ export function adaptSqlJsDatabase(
   }
 
   function runBatch(sql: string, parameterRows: readonly (readonly SqlValue[])[]): number {
-    return withStatement(sql, (statement) => {
+    return runWithStatement(sql, (statement) => {
       let changedRowCount = 0;
       for (const parameters of parameterRows) {
         faults.checkWrite(sql);
@@ -37,7 +37,7 @@ export function adaptSqlJsDatabase(
     run: (sql, parameters = []) => runBatch(sql, [parameters]),
     runBatch,
     getAll: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      withStatement(sql, (statement) => {
+      runWithStatement(sql, (statement) => {
         const rows: Row[] = [];
         statement.bind([...parameters]);
         while (statement.step()) rows.push(statement.getAsObject() as Row);

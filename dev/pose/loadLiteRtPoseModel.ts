@@ -1,4 +1,5 @@
 import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
+
 import { INPUT_SHAPE } from '../../src/pose/moveNet';
 import type { PoseModel } from '../../src/services/poseModel';
 

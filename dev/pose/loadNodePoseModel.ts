@@ -1,7 +1,9 @@
-import { Mutex } from 'async-mutex';
 import { once } from 'node:events';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
+
+import { Mutex } from 'async-mutex';
+
 import type { PoseModel } from '../../src/services/poseModel';
 
 let modelPromise: Promise<PoseModel> | undefined;

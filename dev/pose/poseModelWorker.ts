@@ -3,6 +3,7 @@
 import { readFileSync } from 'node:fs';
 import { compileFunction } from 'node:vm';
 import { parentPort } from 'node:worker_threads';
+
 import { loadLiteRtPoseModel } from './loadLiteRtPoseModel';
 import { LITERT_WASM_DIRECTORY, MODEL_PATH } from './paths';
 

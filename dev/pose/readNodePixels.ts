@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import type { RgbaImage } from '../../src/domain/posture/image';
 
 /** Decodes a file path or encoded bytes to upright, opaque sRGB, at most `maxSidePx` a side. */

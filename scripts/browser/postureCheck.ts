@@ -1,11 +1,7 @@
-import type { JSHandle, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import type { FakePhone } from '../../dev/fakes/fakePhone';
-import { advanceSeconds, pressButton } from './previewPage';
-
-export function getPhone(page: Page): Promise<JSHandle<FakePhone>> {
-  return page.evaluateHandle(() => window.preview.phone);
-}
+import { advanceSeconds } from './phoneControls';
+import { pressButton } from './previewPage';
 
 /** Goes from Home through the guide to the camera. */
 export async function openCamera(page: Page): Promise<void> {

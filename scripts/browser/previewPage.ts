@@ -22,22 +22,11 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-export async function advanceSeconds(page: Page, seconds: number): Promise<void> {
-  await page.evaluate(
-    (durationMs) => window.preview.phone.clock.advance(durationMs),
-    seconds * 1000,
-  );
-}
-
-export async function failNextWrite(page: Page): Promise<void> {
-  await page.evaluate(() => window.preview.phone.faults.failNextWrite());
-}
-
-/** Goes from the first launch to Home with the default choices. */
-export async function completeOnboarding(page: Page): Promise<void> {
-  await pressButton(page, 'Get started');
-  await page.getByRole('checkbox', { name: 'I understand' }).click();
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Finish');
-  await page.getByRole('button', { name: 'Start reset now' }).waitFor();
+/** `name` may be a part of the control's label. */
+export async function pressControl(
+  page: Page,
+  role: 'switch' | 'tab' | 'checkbox' | 'radio',
+  name: string | RegExp,
+): Promise<void> {
+  await page.getByRole(role, { name }).click();
 }

@@ -1,6 +1,7 @@
 // The browser preview fetches the model and LiteRT's WebAssembly from its static directory.
 import { cpSync } from 'node:fs';
 import path from 'node:path';
+
 import { LITERT_WASM_DIRECTORY, MODEL_PATH } from '../../dev/pose/paths';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../dev/public/generated');

@@ -1,4 +1,5 @@
 import type { Builder } from 'flatbuffers';
+
 import type { Field } from './tfliteSchema';
 
 const MAX_FIELD_COUNT = 8;

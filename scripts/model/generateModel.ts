@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { MODEL_PATH } from '../../dev/pose/paths';
 import { convertMoveNet } from './convertMoveNet';
 import { readTfjsModel } from './tfjsModel';

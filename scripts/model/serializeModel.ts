@@ -1,4 +1,5 @@
 import { Builder } from 'flatbuffers';
+
 import { writeBytes, writeTable, writeTableVector, writeVector } from './flatBuffer';
 import type { Operator, Tensor, TfliteGraph } from './tfliteGraph';
 import {

@@ -1,4 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
+
 import { readNodePixels } from '../../dev/pose/readNodePixels';
 import { MAX_PHOTO_SIDE_PX } from '../../src/domain/posture/image';
 

@@ -1,9 +1,11 @@
 import path from 'node:path';
+
 import { createVariants } from './createVariants';
 import { gradePhoto } from './gradePhoto';
 import { listMetrics, type Measurement, type Metric } from './listMetrics';
 import { type ManifestEntry, readManifest } from './manifest';
-import { getDirectoryArgument, reportError } from './photoDirectory';
+import { getDirectoryArgument } from './photoDirectory';
+import { reportError } from './reportError';
 
 async function measurePhoto(directory: string, entry: ManifestEntry): Promise<Measurement> {
   const filePath = path.join(directory, entry.file);

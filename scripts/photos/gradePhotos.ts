@@ -1,6 +1,8 @@
 import path from 'node:path';
+
 import { gradePhoto } from './gradePhoto';
-import { getDirectoryArgument, listPhotoFiles, reportError } from './photoDirectory';
+import { getDirectoryArgument, listPhotoFiles } from './photoDirectory';
+import { reportError } from './reportError';
 
 async function gradePhotos(): Promise<void> {
   const directory = getDirectoryArgument('grade:photos');

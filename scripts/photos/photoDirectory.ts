@@ -3,13 +3,6 @@ import path from 'node:path';
 
 const PHOTO_FILE_PATTERN = /\.(jpe?g|png)$/i;
 
-/** Prints `error` on stderr and makes the process exit with code 1 when it finishes. */
-export function reportError(error: unknown, fileName?: string): void {
-  const message = error instanceof Error ? error.message : String(error);
-  console.error(fileName === undefined ? message : `Cannot grade ${fileName}: ${message}`);
-  process.exitCode = 1;
-}
-
 /** Returns the script's only argument, resolved from the directory in which npm was called. */
 export function getDirectoryArgument(scriptName: string): string {
   const [argument, ...extraArguments] = process.argv.slice(2);

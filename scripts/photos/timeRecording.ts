@@ -1,9 +1,11 @@
 // Reads a serialized Recording from stdin and prints the median times of detectLandmarks on it.
 import { buffer } from 'node:stream/consumers';
 import { deserialize } from 'node:v8';
+
 import type { RgbaImage } from '../../src/domain/posture/image';
 import { detectLandmarks } from '../../src/pose/detectLandmarks';
-import { reportError } from './photoDirectory';
+import { computeMedian } from '../computeMedian';
+import { reportError } from './reportError';
 
 export interface Recording {
   readonly image: RgbaImage;
@@ -27,8 +29,7 @@ async function timeTasks({ image, runOutputs }: Recording): Promise<number[]> {
 }
 
 function formatMedian(valuesMs: readonly number[]): string {
-  const medianMs = [...valuesMs].sort((a, b) => a - b)[Math.floor(valuesMs.length / 2)] ?? NaN;
-  return `${medianMs.toFixed(0)} ms`;
+  return `${computeMedian(valuesMs).toFixed(0)} ms`;
 }
 
 async function timeRecording(): Promise<void> {

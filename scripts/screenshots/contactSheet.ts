@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type OverlayOptions } from 'sharp';
 
 const GAP_PX = 16;
 const BACKGROUND = '#8A8A86';
@@ -8,7 +8,7 @@ export async function writeContactSheet(
   images: readonly Buffer[],
   outputPath: string,
 ): Promise<void> {
-  const layers = [];
+  const layers: OverlayOptions[] = [];
   let width = GAP_PX;
   let height = 0;
   for (const input of images) {

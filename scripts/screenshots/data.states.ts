@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { buildFullHistorySeed } from '../../dev/scenarios/scenarios';
 import { type PortableHistory, serializeHistory } from '../../src/domain/export/exportFile';
 import { DEFAULT_SCHEDULE } from '../../src/domain/schedule/schedule';
-import { failNextWrite, pressButton } from '../browser/previewPage';
-import { defineState } from './defineState';
+import { failNextWrite, setPickedText } from '../browser/phoneControls';
+import { pressButton } from '../browser/previewPage';
+import { defineSettingsState } from './defineSettingsState';
 
 /** Half a year whose last check falls on a date that has a check in the typical scenario. */
 function buildExport(overrides: Partial<PortableHistory> = {}): string {
@@ -19,16 +20,9 @@ function buildExport(overrides: Partial<PortableHistory> = {}): string {
 }
 
 async function importText(page: Page, text: string): Promise<void> {
-  await page.evaluate((json) => window.preview.phone.sharing.setPickedText(json), text);
+  await setPickedText(page, text);
   await pressButton(page, 'Import history');
   await page.getByRole('dialog').waitFor();
-}
-
-function defineSettingsState(name: string, reachState: (page: Page) => Promise<void>): void {
-  defineState(name, {}, async (page) => {
-    await pressButton(page, 'Settings');
-    await reachState(page);
-  });
 }
 
 defineSettingsState('data-section', (page) =>

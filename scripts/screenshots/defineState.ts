@@ -1,5 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
+import { setPreferences } from '../browser/phoneControls';
 import { openPreview, type PreviewOptions } from '../browser/previewPage';
 import { writeContactSheet } from './contactSheet';
 
@@ -49,9 +50,7 @@ export function defineState(
       await page.emulateMedia({ colorScheme });
       // Chromium drops the color scheme event if the app renders before the next frame.
       await page.evaluate(() => new Promise(requestAnimationFrame));
-      await page.evaluate((changes) => window.preview.phone.system.setPreferences(changes), {
-        fontScale,
-      });
+      await setPreferences(page, { fontScale });
       images.push(await captureVariant(page, variantName, name));
     }
     await page.evaluate(scrollToEnd);

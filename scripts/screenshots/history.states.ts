@@ -4,23 +4,15 @@ import { buildCheck } from '../../dev/scenarios/records';
 import { listDates } from '../../src/domain/calendar';
 import { isCheckDate } from '../../src/domain/posture/checkDays';
 import { getLetter } from '../../src/domain/posture/grade';
-import { failNextWrite, pressButton } from '../browser/previewPage';
-import { swipeLeft } from '../browser/swipeLeft';
+import { openChecks, swipeLeft } from '../browser/history';
+import { failNextWrite } from '../browser/phoneControls';
+import { pressButton, pressControl } from '../browser/previewPage';
 import { defineState } from './defineState';
 
 const CHECK_DATES = listDates('2026-12-21', 26).filter(isCheckDate);
 
 async function openSessions(page: Page): Promise<void> {
   await pressButton(page, 'History');
-}
-
-async function selectTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click();
-}
-
-async function openChecks(page: Page): Promise<void> {
-  await openSessions(page);
-  await selectTab(page, 'Posture checks');
 }
 
 async function requestDeletion(page: Page, name: RegExp): Promise<void> {
@@ -43,11 +35,6 @@ function defineTrendState(name: string, scores: readonly number[]): void {
     }, rows);
     await openChecks(page);
   });
-}
-
-async function openDaysOff(page: Page): Promise<void> {
-  await pressButton(page, 'Settings');
-  await pressButton(page, /^Days off/);
 }
 
 defineState('history-sessions', {}, openSessions);
@@ -93,7 +80,7 @@ defineState('history-checks-editing', {}, async (page) => {
 
 defineState('history-checks-ten-years', { scenario: 'ten-years' }, async (page) => {
   await openChecks(page);
-  await selectTab(page, 'All');
+  await pressControl(page, 'tab', /^All$/);
 });
 
 defineState('history-delete-check', {}, async (page) => {
@@ -106,12 +93,3 @@ defineTrendState('history-trend-two-checks', [58, 72]);
 defineTrendState('history-trend-flat', [80, 80, 80, 80]);
 defineTrendState('history-trend-low', [34, 41, 28, 25]);
 defineTrendState('history-trend-extremes', [0, 55, 0, 100]);
-
-defineState('days-off-empty', {}, openDaysOff);
-
-defineState('days-off-planned', {}, async (page) => {
-  await openDaysOff(page);
-  for (const day of [5, 19, 22, 25, 26]) {
-    await page.getByRole('checkbox', { name: `day ${day} January` }).click();
-  }
-});

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { PermissionStatus } from '../../src/services/permission';
-import { completeOnboarding, pressButton } from '../browser/previewPage';
+import { completeOnboarding } from '../browser/onboarding';
+import { setPreferences } from '../browser/phoneControls';
+import { pressButton, pressControl } from '../browser/previewPage';
 import { defineState } from './defineState';
 
 const PAUSE_ENTRY = 'Pause or take today off';
@@ -22,7 +24,7 @@ defineState(
 defineState('home-mid-day', {});
 
 defineState('home-12-hour-clock', { now: '2027-01-13T11:25' }, (page) =>
-  page.evaluate(() => window.preview.phone.system.setPreferences({ uses24HourClock: false })),
+  setPreferences(page, { uses24HourClock: false }),
 );
 
 defineState('home-no-more-resets', { now: '2027-01-13T17:25' });
@@ -45,7 +47,7 @@ defineState('home-day-off', { now: '2027-01-14T08:10' }, async (page) => {
 
 defineState('home-reminders-off', {}, async (page) => {
   await pressButton(page, 'Settings');
-  await page.getByRole('switch', { name: 'Reminders' }).click();
+  await pressControl(page, 'switch', 'Reminders');
   await pressButton(page, 'Back');
 });
 

@@ -1,17 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from '../browser/previewPage';
-import { defineState } from './defineState';
-
-function defineSettingsState(name: string, reachState?: (page: Page) => Promise<void>): void {
-  defineState(name, { scenario: 'onboarded' }, async (page) => {
-    await pressButton(page, 'Settings');
-    await reachState?.(page);
-  });
-}
+import { setPreferences } from '../browser/phoneControls';
+import { pressButton, pressControl } from '../browser/previewPage';
+import { defineSettingsState } from './defineSettingsState';
 
 async function selectHour(page: Page, field: 'Start' | 'End', hour: string): Promise<void> {
-  await page.getByRole('tab', { name: field }).click();
+  await pressControl(page, 'tab', field);
   const wheel = page.getByRole('slider', { name: `${field} hour` });
   await wheel.getByText(hour, { exact: true }).click();
   await wheel.and(page.locator(`[aria-valuetext="${hour}"]`)).waitFor();
@@ -22,30 +16,28 @@ defineSettingsState('settings-default');
 defineSettingsState('settings-blocked', (page) =>
   page.evaluate(() => {
     const { notifications, system } = window.preview.phone;
-    system.setVisibility('background');
-    notifications.setPermission('denied');
-    system.setVisibility('foreground');
+    system.runInBackground(() => notifications.setPermission('denied'));
   }),
 );
 
 defineSettingsState('settings-last-workday', async (page) => {
   for (const name of ['Friday', 'Thursday', 'Wednesday', 'Tuesday', 'Monday']) {
-    await page.getByRole('checkbox', { name }).click();
+    await pressControl(page, 'checkbox', name);
   }
 });
 
 defineSettingsState('settings-hours', (page) => pressButton(page, /^Work hours/));
 
 defineSettingsState('settings-hours-12-hour', async (page) => {
-  await page.evaluate(() => window.preview.phone.system.setPreferences({ uses24HourClock: false }));
+  await setPreferences(page, { uses24HourClock: false });
   await pressButton(page, /^Every/);
-  await page.getByRole('radio', { name: '30 minutes' }).click();
+  await pressControl(page, 'radio', '30 minutes');
   await selectHour(page, 'End', '7');
 });
 
 defineSettingsState('settings-hours-too-many', async (page) => {
   await pressButton(page, /^Every/);
-  await page.getByRole('radio', { name: '30 minutes' }).click();
+  await pressControl(page, 'radio', '30 minutes');
   await selectHour(page, 'End', '22');
 });
 

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { buildSession } from '../../dev/scenarios/records';
 import { listDates } from '../../src/domain/calendar';
-import { pressButton } from '../browser/previewPage';
+import { setPickedText } from '../browser/phoneControls';
+import { pressButton, pressControl } from '../browser/previewPage';
 import { defineState } from './defineState';
 
 async function openCard(page: Page): Promise<void> {
@@ -22,7 +23,7 @@ defineState('weekly-card-past', {}, openLastWeek);
 
 defineState('weekly-card-grades-hidden', {}, async (page) => {
   await openLastWeek(page);
-  await page.getByRole('switch', { name: 'Show grades' }).click();
+  await pressControl(page, 'switch', 'Show grades');
 });
 
 defineState(
@@ -34,7 +35,7 @@ defineState(
     );
     const file = { format: 'desk-posture-habit', version: 1, sessions };
     const json = JSON.stringify({ ...file, scheduleVersions: [], daysOff: [], checks: [] });
-    await page.evaluate((text) => window.preview.phone.sharing.setPickedText(text), json);
+    await setPickedText(page, json);
     for (const name of ['Settings', 'Import history', 'Done', 'Back']) {
       await pressButton(page, name);
     }

@@ -5,68 +5,68 @@ import type { FakePhone } from '../../dev/fakes/fakePhone';
 import { makeModelUnavailable } from '../../dev/fakes/poseModelFaults';
 import { buildCheck, buildSession } from '../../dev/scenarios/records';
 import type { PhoneOptions } from '../support/createPhone';
-import { confirmPoints, openCamera, takePhoto } from '../support/postureCheck';
 import { advanceSeconds, pressButton, pressControl, renderApp } from '../support/renderApp';
-import { listTextContrasts } from '../support/renderedContrast';
+import { listTextContrasts } from '../support/screens/contrast';
+import { confirmPoints, openCamera, takePhoto } from '../support/screens/postureCheck';
 
-interface Tour {
+interface Flow {
   options?: PhoneOptions;
   /** Each step leads to a screen or state to inspect. */
   steps: ((phone: FakePhone) => Promise<void>)[];
 }
 
-const press = (name: string | RegExp) => () => pressButton(name);
-const advance = (seconds: number) => (phone: FakePhone) => advanceSeconds(phone, seconds);
+const createPressStep = (name: string | RegExp) => () => pressButton(name);
+const createAdvanceStep = (seconds: number) => (phone: FakePhone) => advanceSeconds(phone, seconds);
 
-const TOURS: Record<string, Tour> = {
+const FLOWS: Record<string, Flow> = {
   Onboarding: {
     options: {
       onboardedAt: null,
       prepare: (phone) => phone.notifications.setPromptAnswer('denied'),
     },
     steps: [
-      press('Get started'),
+      createPressStep('Get started'),
       () => pressControl('checkbox', 'I understand'),
-      press('Continue'),
-      press('Finish'),
+      createPressStep('Continue'),
+      createPressStep('Finish'),
     ],
   },
-  Home: { steps: [press('Pause or take today off'), press(/^1 hour/)] },
+  Home: { steps: [createPressStep('Pause or take today off'), createPressStep(/^1 hour/)] },
   Session: {
     steps: [
-      press('Start reset now'),
-      advance(20),
-      advance(50),
-      press('Quit'),
-      press('Keep going'),
-      advance(20),
+      createPressStep('Start reset now'),
+      createAdvanceStep(20),
+      createAdvanceStep(50),
+      createPressStep('Quit'),
+      createPressStep('Keep going'),
+      createAdvanceStep(20),
     ],
   },
   'the posture check': { steps: [openCamera, takePhoto, confirmPoints] },
   History: {
     steps: [
-      press('History'),
+      createPressStep('History'),
       () => pressControl('tab', 'Posture checks'),
-      press(/^Friday 5 Mar/),
-      press('Delete check'),
+      createPressStep(/^Friday 5 Mar/),
+      createPressStep('Delete check'),
     ],
   },
-  'Weekly card': { steps: [press('Weekly card'), press('Previous week')] },
+  'Weekly card': { steps: [createPressStep('Weekly card'), createPressStep('Previous week')] },
   Settings: {
     steps: [
-      press('Settings'),
-      press(/^Work hours/),
-      press('Cancel'),
-      press('Delete all data'),
-      press('Cancel'),
-      press(/^Days off/),
-      press('Back'),
-      press(/^About/),
+      createPressStep('Settings'),
+      createPressStep(/^Work hours/),
+      createPressStep('Cancel'),
+      createPressStep('Delete all data'),
+      createPressStep('Cancel'),
+      createPressStep(/^Days off/),
+      createPressStep('Back'),
+      createPressStep(/^About/),
     ],
   },
 };
 
-async function inspectTour({ options, steps }: Tour, inspect: () => void) {
+async function inspectFlow({ options, steps }: Flow, inspect: () => void) {
   const phone = await renderApp({
     now: '2027-03-12T12:00',
     daysOff: ['2027-03-09', '2027-03-16'],
@@ -86,20 +86,22 @@ async function inspectTour({ options, steps }: Tour, inspect: () => void) {
   }
 }
 
-describe.each(Object.entries(TOURS))('%s', (_, tour) => {
+describe.each(Object.entries(FLOWS))('%s', (_, flow) => {
   it.each(['light', 'dark'] as const)(
     'has text contrast of 4.5 or more in %s mode',
     async (scheme) => {
       jest.mocked(useColorScheme).mockReturnValue(scheme);
 
-      await inspectTour(tour, () => {
-        expect(listTextContrasts().filter(({ ratio }) => ratio < 4.5)).toEqual([]);
+      await inspectFlow(flow, () => {
+        const contrasts = listTextContrasts();
+        expect(contrasts).not.toHaveLength(0);
+        expect(contrasts.filter(({ ratio }) => ratio < 4.5)).toEqual([]);
       });
     },
   );
 
   it('gives each control a role and a label', async () => {
-    await inspectTour(tour, () => {
+    await inspectFlow(flow, () => {
       const controls = screen.container.queryAll(
         ({ props }) => props.onClick && props.accessible && !props['aria-hidden'],
       );

@@ -3,13 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { buildSession } from '../../dev/scenarios/records';
 import { readStorage } from '../support/createPhone';
 import { pressButton, renderApp } from '../support/renderApp';
+import { expectHome } from '../support/screens/home';
 
 const GARBAGE_BYTES = new Uint8Array(4096).fill(7);
 
 it('opens on Home after onboarding', async () => {
   await renderApp();
 
-  expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
+  expectHome();
 });
 
 it('shows an error screen for a database that cannot be opened', async () => {
@@ -33,7 +34,7 @@ it('opens the same history on Retry', async () => {
 
   await pressButton('Retry');
 
-  expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
+  expectHome();
   expect(readStorage(phone).sessions.listFinished()).toEqual([session]);
 });
 
@@ -50,5 +51,5 @@ it('recovers from an unexpected error on Retry', async () => {
 
   await pressButton('Retry');
 
-  expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
+  expectHome();
 });

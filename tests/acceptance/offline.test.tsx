@@ -1,6 +1,7 @@
 import { readStorage } from '../support/createPhone';
-import { MONDAY_MORNING, openCamera, takePhoto } from '../support/postureCheck';
 import { advanceSeconds, pressButton, renderApp } from '../support/renderApp';
+import { openCamera, takePhoto } from '../support/screens/postureCheck';
+import { MONDAY_MORNING } from '../support/times';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 

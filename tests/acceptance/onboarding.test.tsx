@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DISCLAIMER, SAFETY_NOTE } from '../../src/domain/disclaimer';
 import { readStorage } from '../support/createPhone';
+import { listPendingTriggerKinds } from '../support/phoneState';
 import {
   actOnPhone,
   killApp,
@@ -10,39 +11,31 @@ import {
   pressControl,
   renderApp,
 } from '../support/renderApp';
-import { listCheckedNames, selectTime, toggleWeekdays } from '../support/workHours';
+import { expectHome } from '../support/screens/home';
+import { listLabels } from '../support/screens/listLabels';
+import { openDisclaimerStep, openScheduleStep } from '../support/screens/onboarding';
+import { selectTime, toggleWeekdays } from '../support/screens/workHours';
 
 const MONDAY_TO_FRIDAY = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
-async function openDisclaimerStep() {
-  const phone = await renderApp({ onboardedAt: null });
-  await pressButton('Get started');
-  return phone;
-}
-
-async function openScheduleStep() {
-  const phone = await openDisclaimerStep();
-  await pressControl('checkbox', 'I understand');
-  await pressButton('Continue');
-  return phone;
-}
-
-function queryHomeButton() {
-  return screen.queryByRole('button', { name: 'Start reset now' });
-}
-
 describe('the first two steps', () => {
-  it('opens a fresh install on step 1, which has no way back', async () => {
+  it('opens a fresh install on step 1', async () => {
     await renderApp({ onboardedAt: null });
-
     expect(screen.getByRole('img', { name: 'Step 1 of 3' })).toBeOnTheScreen();
+  });
+
+  it('has no Back button on step 1', async () => {
+    await renderApp({ onboardedAt: null });
     expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
   });
 
-  it('shows the disclaimer and the safety note', async () => {
+  it('shows the disclaimer', async () => {
     await openDisclaimerStep();
-
     expect(screen.getByText(DISCLAIMER)).toBeOnTheScreen();
+  });
+
+  it('shows the safety note', async () => {
+    await openDisclaimerStep();
     expect(screen.getByText(SAFETY_NOTE)).toBeOnTheScreen();
   });
 
@@ -57,17 +50,20 @@ describe('the first two steps', () => {
 });
 
 describe('the schedule step', () => {
-  it('explains the default reminder window and its times', async () => {
+  it('explains the default reminder window', async () => {
     await openScheduleStep();
-
     expect(screen.getByText(/every 50 minutes between 09:00 and 18:00/)).toBeOnTheScreen();
+  });
+
+  it('lists the default reminder times', async () => {
+    await openScheduleStep();
     expect(screen.getByLabelText(/^10 resets a day: 09:50, 10:40, .* 17:20$/)).toBeOnTheScreen();
   });
 
   it('selects Monday to Friday by default', async () => {
     await openScheduleStep();
 
-    expect(listCheckedNames('checkbox')).toEqual(MONDAY_TO_FRIDAY);
+    expect(listLabels('checkbox', { checked: true })).toEqual(MONDAY_TO_FRIDAY);
   });
 
   it('does not finish without a workday', async () => {
@@ -95,7 +91,7 @@ describe('the schedule step', () => {
     await pressButton('Back');
     await pressButton('Continue');
 
-    expect(listCheckedNames('checkbox')).toEqual([...MONDAY_TO_FRIDAY, 'Saturday']);
+    expect(listLabels('checkbox', { checked: true })).toEqual([...MONDAY_TO_FRIDAY, 'Saturday']);
   });
 
   it('asks for no permission before Finish', async () => {
@@ -111,8 +107,7 @@ describe('Finish', () => {
 
     await pressButton('Finish');
 
-    const kinds = phone.notifications.listPending().map(({ trigger }) => trigger.kind);
-    expect(kinds).toEqual(Array(50).fill('weekly'));
+    expect(listPendingTriggerKinds(phone)).toEqual(Array(50).fill('weekly'));
   });
 
   it('makes the next launch open on Home', async () => {
@@ -122,16 +117,22 @@ describe('Finish', () => {
     await killApp();
     await launchApp(phone);
 
-    expect(queryHomeButton()).toBeOnTheScreen();
+    expectHome();
   });
 
-  it('reaches Home, with no reminder, when the permission is denied', async () => {
+  it('reaches Home when the permission is denied', async () => {
     const phone = await openScheduleStep();
     phone.notifications.setPromptAnswer('denied');
-
     await pressButton('Finish');
 
-    expect(queryHomeButton()).toBeOnTheScreen();
+    expectHome();
+  });
+
+  it('schedules no reminder when the permission is denied', async () => {
+    const phone = await openScheduleStep();
+    phone.notifications.setPromptAnswer('denied');
+    await pressButton('Finish');
+
     expect(phone.notifications.listPending()).toEqual([]);
   });
 
@@ -160,13 +161,19 @@ describe('Finish', () => {
     expect(readStorage(phone).schedule.listVersions()).toHaveLength(1);
   });
 
-  it('shows an error and stays in onboarding when the write fails', async () => {
+  it('shows an error when the write fails', async () => {
     const phone = await openScheduleStep();
     phone.faults.failNextWrite();
-
     await pressButton('Finish');
 
     expect(screen.getByText("Couldn't save that. Please try again.")).toBeOnTheScreen();
+  });
+
+  it('stays in onboarding when the write fails', async () => {
+    const phone = await openScheduleStep();
+    phone.faults.failNextWrite();
+    await pressButton('Finish');
+
     expect(screen.getByRole('button', { name: 'Finish' })).toBeEnabled();
   });
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCheck, buildSession } from '../../dev/scenarios/records';
 import type { PhoneOptions } from '../support/createPhone';
 import { pressButton, pressControl, renderApp } from '../support/renderApp';
+import { listLabels } from '../support/screens/listLabels';
 
 const CHECKS = [
   buildCheck('2027-03-01', 75, { photoFileName: 'monday.jpg' }),
@@ -15,14 +16,10 @@ async function openCard(options?: PhoneOptions) {
   return phone;
 }
 
-function listCardLabels() {
-  return screen.getAllByRole('img').map((element) => element.props['aria-label']);
-}
-
 it('acceptance check 12: a fresh install renders an empty card and opens the share sheet', async () => {
   const phone = await openCard({ onboardedAt: '2027-03-03T14:30', now: '2027-03-03T14:30' });
 
-  expect(listCardLabels()).toEqual(
+  expect(listLabels('img')).toEqual(
     expect.arrayContaining(['0 of 0 resets, 0 minutes moving', 'Streak: 0 workdays']),
   );
   expect(screen.getAllByText('—')).toHaveLength(2);
@@ -44,7 +41,7 @@ it("gives a screen reader the card's content", async () => {
   });
 
   expect(screen.getByText('1 – 7 March 2027')).toBeOnTheScreen();
-  expect(listCardLabels()).toEqual([
+  expect(listLabels('img')).toEqual([
     '3 of 30 resets, 5 minutes moving',
     'Monday: missed',
     'Tuesday: 2 resets',
@@ -59,15 +56,18 @@ it("gives a screen reader the card's content", async () => {
   ]);
 });
 
-it('leaves no trace of a grade when Show grades is off', async () => {
+it('has Show grades on by default', async () => {
   await openCard({ now: '2027-03-05T18:00', checks: CHECKS });
   expect(screen.getByRole('switch', { name: 'Show grades' })).toBeChecked();
+});
 
+it('shows no grade when Show grades is off', async () => {
+  await openCard({ now: '2027-03-05T18:00', checks: CHECKS });
   await pressControl('switch', 'Show grades');
 
   expect(screen.getByRole('switch', { name: 'Show grades' })).not.toBeChecked();
   expect(screen.queryByText(/^[BC—]$|day grade|wellness/)).toBeNull();
-  expect(listCardLabels().slice(-3)).toEqual([
+  expect(listLabels('img').slice(-3)).toEqual([
     'Active days: 0 days',
     'Most in a day: 0 resets',
     'Streak: 0 workdays',
@@ -82,10 +82,13 @@ it('never renders a kept photo', async () => {
   expect(phone.photos.listFileNames()).toEqual(['monday.jpg']);
 });
 
-it('opens on the current week, which has no next week', async () => {
+it('opens on the current week', async () => {
   await openCard({ now: '2027-03-10T10:00' });
-
   expect(screen.getByRole('heading', { name: 'This week' })).toBeOnTheScreen();
+});
+
+it('disables Next week on the current week', async () => {
+  await openCard({ now: '2027-03-10T10:00' });
   expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
 });
 
@@ -116,13 +119,19 @@ it('disables Share while the share sheet is open', async () => {
   expect(screen.getByRole('button', { name: 'Share', busy: true })).toBeDisabled();
 });
 
-it('shows an error when sharing fails, and shares on a retry', async () => {
+it('shows an error when sharing fails', async () => {
   const phone = await openCard();
   phone.faults.failNextWrite();
-
   await pressButton('Share');
+
   expect(screen.getByText("Couldn't share your card. Please try again.")).toBeOnTheScreen();
+});
 
+it('shares on a retry after a failure', async () => {
+  const phone = await openCard();
+  phone.faults.failNextWrite();
   await pressButton('Share');
+  await pressButton('Share');
+
   expect(phone.sharing.sharedFiles).toHaveLength(1);
 });

@@ -1,13 +1,10 @@
 import { expect, test } from '@playwright/test';
 
+import { completeOnboarding } from '../../scripts/browser/onboarding';
+import { advanceSeconds, tapReminder } from '../../scripts/browser/phoneControls';
 import { gradePhoto } from '../../scripts/browser/postureCheck';
-import {
-  advanceSeconds,
-  completeOnboarding,
-  openPreview,
-  pressButton,
-} from '../../scripts/browser/previewPage';
-import { collectConsoleErrors } from '../support/browserConsole';
+import { openPreview, pressButton } from '../../scripts/browser/previewPage';
+import { collectConsoleErrors } from '../support/browser/collectConsoleErrors';
 
 test('a new user finishes the 09:50 reset and finds it in History after a reload', async ({
   page,
@@ -17,7 +14,7 @@ test('a new user finishes the 09:50 reset and finds it in History after a reload
   await completeOnboarding(page);
 
   await advanceSeconds(page, 5 * 60);
-  await page.evaluate(() => window.preview.phone.notifications.respond('start'));
+  await tapReminder(page);
   await expect(page.getByText('09:50 reset')).toBeVisible();
   await advanceSeconds(page, 90);
   await pressButton(page, 'Done');

@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { openPreview, pressButton } from '../../scripts/browser/previewPage';
-import { swipeLeft } from '../../scripts/browser/swipeLeft';
+import { swipeLeft } from '../../scripts/browser/history';
+import { openPreview, pressButton, pressControl } from '../../scripts/browser/previewPage';
 
 const getSessionRow = (page: Page, index: number) => page.getByRole('listitem').nth(index);
 const getDeleteButtons = (page: Page) => page.getByRole('button', { name: /^Delete the/ });
@@ -47,7 +47,7 @@ test('closes a swiped row when editing starts', async ({ page }) => {
 });
 
 test('reveals Delete instead of opening a swiped check', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Posture checks' }).click();
+  await pressControl(page, 'tab', 'Posture checks');
 
   await swipeLeft(page.getByRole('button', { name: /^Monday 11 January/ }));
   await getDeleteButtons(page).click();

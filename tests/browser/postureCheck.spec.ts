@@ -1,8 +1,11 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { makeModelUnavailable } from '../../dev/fakes/poseModelFaults';
-import { dragPoint, getPhone, gradePhoto } from '../../scripts/browser/postureCheck';
-import { advanceSeconds, openPreview, pressButton } from '../../scripts/browser/previewPage';
+import { openChecks } from '../../scripts/browser/history';
+import { advanceSeconds, getPhone } from '../../scripts/browser/phoneControls';
+import { dragPoint, gradePhoto } from '../../scripts/browser/postureCheck';
+import { openPreview, pressButton } from '../../scripts/browser/previewPage';
+import { collectConsoleErrors } from '../support/browser/collectConsoleErrors';
 
 async function readScore(page: Page) {
   return parseInt(await page.getByText(/^\d+ out of 100$/).innerText(), 10);
@@ -12,10 +15,8 @@ async function getPointBox(page: Page, label: string) {
   return await page.getByRole('img', { name: `${label} point` }).boundingBox();
 }
 
-test('grades, adjusts and saves a check without a console error', async ({ page }) => {
-  const errors: string[] = [];
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-  page.on('pageerror', (error) => errors.push(error.message));
+test('stores the score of an adjusted check, without a console error', async ({ page }) => {
+  const errors = collectConsoleErrors(page);
   await openPreview(page);
   await gradePhoto(page);
   await dragPoint(page, 'Ear', 20, 0);
@@ -23,8 +24,7 @@ test('grades, adjusts and saves a check without a console error', async ({ page 
   const score = await readScore(page);
 
   await pressButton(page, 'Save');
-  await pressButton(page, 'History');
-  await page.getByRole('tab', { name: 'Posture checks' }).click();
+  await openChecks(page);
   await pressButton(page, /^Friday 15 Jan/);
 
   expect(await readScore(page)).toBe(score);

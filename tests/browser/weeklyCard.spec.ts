@@ -1,7 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { openPreview, pressButton } from '../../scripts/browser/previewPage';
+import { setPreferences } from '../../scripts/browser/phoneControls';
+import { openPreview, pressButton, pressControl } from '../../scripts/browser/previewPage';
 
 const CARD_GREEN = [0x1f, 0x4a, 0x45];
 
@@ -40,8 +41,7 @@ test('shares an opaque image with square corners', async ({ page }) => {
 
 const DISPLAY_CHANGES: Record<string, (page: Page) => Promise<void>> = {
   'in dark mode': (page) => page.emulateMedia({ colorScheme: 'dark' }),
-  'at 200% text': (page) =>
-    page.evaluate(() => window.preview.phone.system.setPreferences({ fontScale: 2 })),
+  'at 200% text': (page) => setPreferences(page, { fontScale: 2 }),
   'on a 320×568 screen': (page) => page.setViewportSize({ width: 320, height: 568 }),
 };
 
@@ -66,7 +66,7 @@ for (const [name, changeDisplay] of Object.entries(DISPLAY_CHANGES)) {
 test('shares other pixels when the grades are hidden', async ({ page }) => {
   const pixelsWithGrades = await shareCardPixels(page);
 
-  await page.getByRole('switch', { name: 'Show grades' }).click();
+  await pressControl(page, 'switch', 'Show grades');
 
   expect((await shareCardPixels(page)).equals(pixelsWithGrades)).toBe(false);
 });

@@ -30,9 +30,12 @@ it.each(Object.entries(LIBRARY_NOTICES))('quotes the notice of %s', (packageName
   expect(readLicense(packageName)).toContain(notice);
 });
 
-it.each(Object.keys(LIBRARY_NOTICES))('is right to list %s under MIT', (packageName) => {
-  expect(JSON.parse(readPackageFile(packageName, 'package.json')).license).toBe('MIT');
-});
+it.each(Object.keys(LIBRARY_NOTICES))(
+  'lists %s under the license that it declares, MIT',
+  (packageName) => {
+    expect(JSON.parse(readPackageFile(packageName, 'package.json')).license).toBe('MIT');
+  },
+);
 
 it.each([
   ['Fraunces', '@expo-google-fonts/fraunces', 'LICENSE_FONT'],

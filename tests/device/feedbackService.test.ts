@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFeedbackService } from '../../src/device/feedbackService';
-import { flushPromises } from './flushPromises';
+import { flushPromises } from '../support/flushPromises';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-haptics');

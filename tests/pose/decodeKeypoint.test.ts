@@ -1,5 +1,5 @@
 import { decodeKeypoint, findPersonCell } from '../../src/pose/decodeKeypoint';
-import { createOutputs, setKeypointCell } from './modelOutputs';
+import { createOutputs, setKeypointCell } from '../support/modelOutputs';
 
 const KEYPOINT_INDEX = 5;
 const PERSON_CELL = { row: 32, column: 32 };

@@ -1,17 +1,17 @@
 import { detectLandmarks } from '../../src/pose/detectLandmarks';
 import { KEYPOINT_INDEXES } from '../../src/pose/moveNet';
-import { createOutputs, setKeypointCell } from './modelOutputs';
+import { createOutputs, setKeypointCell } from '../support/modelOutputs';
 
 const IMAGE = { data: new Uint8Array(48 * 64 * 4), widthPx: 48, heightPx: 64 };
 
-const detect = (outputs) => detectLandmarks(async () => Object.values(outputs), IMAGE);
+const detectFromOutputs = (outputs) => detectLandmarks(async () => Object.values(outputs), IMAGE);
 
 it.each([-1000, NaN])(
   'returns finite, unconfident landmarks when every logit is %d',
   async (logit) => {
     const landmark = { x: 24, y: 32, confidence: 0 };
 
-    expect(await detect(createOutputs(logit))).toEqual({
+    expect(await detectFromOutputs(createOutputs(logit))).toEqual({
       ear: landmark,
       shoulder: landmark,
       hip: landmark,
@@ -26,11 +26,13 @@ it('clamps a landmark to the image', async () => {
     setKeypointCell(outputs, hip, { row: 63, column: 32, confidence: 0.9, offsetY: 5 });
   }
 
-  expect((await detect(outputs)).hip.y).toBe(IMAGE.heightPx);
+  expect((await detectFromOutputs(outputs)).hip.y).toBe(IMAGE.heightPx);
 });
 
 it('names an output tensor that has the wrong size', async () => {
   const outputs = { ...createOutputs(), heatmap: new Float32Array(10) };
 
-  await expect(detect(outputs)).rejects.toThrow('Model output 1 has 10 values, expected 69632.');
+  await expect(detectFromOutputs(outputs)).rejects.toThrow(
+    'Model output 1 has 10 values, expected 69632.',
+  );
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { computeSigmoid, findPeakCell } from '../../src/pose/findPeakCell';
 
 const position = fc.double({ min: -10, max: 74, noNaN: true });

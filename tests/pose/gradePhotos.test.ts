@@ -3,6 +3,8 @@ import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { SAMPLE_PATHS } from '../../dev/samples/samplePaths';
+
 function gradePhotos(directory) {
   const args = [require.resolve('tsx/cli'), 'scripts/photos/gradePhotos.ts', directory];
   return spawnSync(process.execPath, args, { encoding: 'utf8' });
@@ -19,7 +21,7 @@ describe('a directory with a photo, an unreadable photo and a text file', () => 
   beforeAll(() => {
     writeFileSync(path.join(directory, 'broken.jpeg'), 'not an image');
     writeFileSync(path.join(directory, 'notes.txt'), 'not a photo');
-    copyFileSync('dev/samples/sample-upright.png', path.join(directory, 'upright.PNG'));
+    copyFileSync(SAMPLE_PATHS.upright, path.join(directory, 'upright.PNG'));
     result = gradePhotos(directory);
   });
 

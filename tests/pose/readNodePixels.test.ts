@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import { readNodePixels } from '../../dev/pose/readNodePixels';
 
 const createPhoto = (background = 'rgb(128, 128, 128)', channels = 3) =>

@@ -1,42 +1,50 @@
 import sharp from 'sharp';
+
 import { loadNodePoseModel } from '../../dev/pose/loadNodePoseModel';
 import { readNodePixels } from '../../dev/pose/readNodePixels';
+import { SAMPLE_PATHS } from '../../dev/samples/samplePaths';
 import { SAMPLE_SIZE, SLOUCHED_LANDMARKS, UPRIGHT_LANDMARKS } from '../../dev/samples/samples';
 import { computeGrade } from '../../src/domain/posture/grade';
 import { findLandmarkProblem } from '../../src/domain/posture/landmarkProblem';
 import { DETECTION_SIDE_PX, detectLandmarks } from '../../src/pose/detectLandmarks';
 
-const UPRIGHT_PATH = 'dev/samples/sample-upright.png';
-const SLOUCHED_PATH = 'dev/samples/sample-slouched.png';
-
-async function detect(input) {
+async function detectInImage(input) {
   const model = await loadNodePoseModel();
   return detectLandmarks(model.run, await readNodePixels(input, DETECTION_SIDE_PX));
 }
 
 it.each([
-  [UPRIGHT_PATH, UPRIGHT_LANDMARKS],
-  [SLOUCHED_PATH, SLOUCHED_LANDMARKS],
-])('finds the landmarks of %s within 12 px of their drawn positions', async (path, drawn) => {
-  const landmarks = await detect(path);
+  ['upright', UPRIGHT_LANDMARKS],
+  ['slouched', SLOUCHED_LANDMARKS],
+])(
+  'finds the landmarks of the %s sample within 12 px of their drawn positions',
+  async (sampleName, drawn) => {
+    const landmarks = await detectInImage(SAMPLE_PATHS[sampleName]);
 
-  const scale = SAMPLE_SIZE.heightPx / DETECTION_SIDE_PX;
-  for (const [name, { x: drawnX, y: drawnY }] of Object.entries(drawn)) {
-    const { x, y } = landmarks[name];
-    expect(Math.hypot(x * scale - drawnX, y * scale - drawnY)).toBeLessThan(12);
-  }
-});
+    const scale = SAMPLE_SIZE.heightPx / DETECTION_SIDE_PX;
+    for (const [name, { x: drawnX, y: drawnY }] of Object.entries(drawn)) {
+      const { x, y } = landmarks[name];
+      expect(Math.hypot(x * scale - drawnX, y * scale - drawnY)).toBeLessThan(12);
+    }
+  },
+);
 
-it.each([UPRIGHT_PATH, SLOUCHED_PATH])('grades %s without manual placement', async (path) => {
-  const landmarks = await detect(path);
+it.each(['upright', 'slouched'])(
+  'grades the %s sample without manual placement',
+  async (sampleName) => {
+    const landmarks = await detectInImage(SAMPLE_PATHS[sampleName]);
 
-  const { shoulderSeparationRatio } = landmarks;
-  expect(findLandmarkProblem(landmarks, DETECTION_SIDE_PX, shoulderSeparationRatio)).toBeNull();
-});
+    const { shoulderSeparationRatio } = landmarks;
+    expect(findLandmarkProblem(landmarks, DETECTION_SIDE_PX, shoulderSeparationRatio)).toBeNull();
+  },
+);
 
 it('gives a mirrored photo the same grade', async () => {
-  const original = computeGrade(await detect(SLOUCHED_PATH), 0);
-  const mirrored = computeGrade(await detect(await sharp(SLOUCHED_PATH).flop().toBuffer()), 0);
+  const original = computeGrade(await detectInImage(SAMPLE_PATHS.slouched), 0);
+  const mirrored = computeGrade(
+    await detectInImage(await sharp(SAMPLE_PATHS.slouched).flop().toBuffer()),
+    0,
+  );
 
   expect(mirrored).toEqual(original);
 });
@@ -44,7 +52,7 @@ it('gives a mirrored photo the same grade', async () => {
 it('reports low confidence for a photo without a person', async () => {
   const create = { width: 576, height: 768, channels: 3, background: 'beige' };
 
-  const landmarks = await detect(await sharp({ create }).png().toBuffer());
+  const landmarks = await detectInImage(await sharp({ create }).png().toBuffer());
 
   expect(findLandmarkProblem(landmarks, 768, null)).toBe('low_confidence');
 });

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 
 import { MIGRATIONS } from '../../src/storage/migrations';
 import { createPhone, readStorage } from '../support/createPhone';
-import { readRecords } from '../support/transferHistory';
+import { readRecords } from '../support/phoneState';
 
 const SCHEMA_VERSIONS = MIGRATIONS.map((_, index) => index + 1);
 

@@ -1,13 +1,12 @@
-import { makeModelUnavailable } from '../../dev/fakes/poseModelFaults';
 import { buildCheck, buildSession } from '../../dev/scenarios/records';
 import { DEFAULT_SCHEDULE } from '../../src/domain/schedule/schedule';
 import { type PhoneOptions, readStorage } from '../support/createPhone';
-import { launchStores } from '../support/launchStores';
-import { listPendingIds } from '../support/reminders';
-import { advancePastCleanupRetry, draftCheck } from '../support/storeActions';
-import { importText, readRecords, VERSION_1_EXPORT } from '../support/transferHistory';
-
-type LaunchedApp = Awaited<ReturnType<typeof launchStores>>;
+import { VERSION_1_EXPORT } from '../support/exportFixture';
+import type { LaunchedApp } from '../support/launchStores';
+import { listPendingIds, readRecords } from '../support/phoneState';
+import { advancePastCleanupRetry, injectEachFault } from '../support/stores/faults';
+import { draftCheck, launchOnMonday } from '../support/stores/grading';
+import { importText } from '../support/stores/transferHistory';
 
 interface Flow {
   options?: PhoneOptions;
@@ -23,7 +22,7 @@ const MONDAY_CHECK = buildCheck('2027-03-08', 70, { photoFileName: 'monday.jpg' 
 const WITH_MONDAY_CHECK = { checks: [FRIDAY_CHECK, MONDAY_CHECK] };
 
 const SAVE_CHECK: Flow = {
-  setUp: ({ phone, stores }) => draftCheck(phone, stores),
+  setUp: draftCheck,
   finish: ({ stores }) => stores.grading.save(),
 };
 
@@ -48,9 +47,9 @@ const FLOWS: Record<string, Flow> = {
   'replacing a check without keeping the photo': {
     ...SAVE_CHECK,
     options: WITH_MONDAY_CHECK,
-    async setUp({ phone, stores }) {
-      await draftCheck(phone, stores);
-      stores.grading.setKeepsPhoto(false);
+    async setUp(app) {
+      await draftCheck(app);
+      app.stores.grading.setKeepsPhoto(false);
     },
   },
   'discarding a check': { ...SAVE_CHECK, finish: ({ stores }) => stores.grading.discard() },
@@ -70,11 +69,9 @@ const FLOWS: Record<string, Flow> = {
 };
 
 async function launchFlow({ options, setUp }: Flow) {
-  const app = await launchStores({
-    now: '2027-03-08T10:00',
+  const app = await launchOnMonday({
     sessions: [SESSION],
     checks: [FRIDAY_CHECK],
-    prepare: makeModelUnavailable,
     ...options,
   });
   await setUp?.(app);
@@ -105,28 +102,17 @@ async function readOutcome({ phone, stores }: LaunchedApp) {
   };
 }
 
-/** Runs `flow` once for each of its writes, with that write failing. */
-async function* runWithEachFault(flow: Flow) {
-  for (let skipCount = 0; ; skipCount++) {
-    const app = await launchFlow(flow);
-    app.phone.faults.failNextWrite(skipCount);
-    await flow.finish(app);
-    if (app.phone.faults.isArmed()) return;
-    yield app;
-  }
-}
-
 describe.each(Object.entries(FLOWS))('%s', (_, flow) => {
-  beforeEach(() => expect.hasAssertions());
+  const runWithEachFault = () => injectEachFault(() => launchFlow(flow), flow.finish);
 
   it('shows an error for each failed write', async () => {
-    for await (const { stores } of runWithEachFault(flow)) {
+    for await (const { stores } of runWithEachFault()) {
       expect(stores.toasts.state.latest?.kind).toBe('error');
     }
   });
 
   it("loses no stored check's photo to a failed write", async () => {
-    for await (const { phone } of runWithEachFault(flow)) {
+    for await (const { phone } of runWithEachFault()) {
       const referencedNames = readStorage(phone).checks.listPhotoFileNames();
 
       expect(phone.photos.listFileNames()).toEqual(expect.arrayContaining(referencedNames));
@@ -138,7 +124,7 @@ describe.each(Object.entries(FLOWS))('%s', (_, flow) => {
     await flow.finish(referenceApp);
     const expectedOutcome = await readOutcome(referenceApp);
 
-    for await (const app of runWithEachFault(flow)) {
+    for await (const app of runWithEachFault()) {
       await flow.finish(app);
       advancePastCleanupRetry(app.phone);
 

@@ -5,11 +5,10 @@ import { buildCheck, buildSession } from '../../dev/scenarios/records';
 import { planReminders } from '../../src/domain/reminders/planReminders';
 import { createPhone, readStorage } from '../support/createPhone';
 import { launchOnPhone, launchStores } from '../support/launchStores';
-import { listPendingIds } from '../support/reminders';
-import { advancePastCleanupRetry } from '../support/storeActions';
+import { listPendingIds, readRecords } from '../support/phoneState';
+import { advancePastCleanupRetry } from '../support/stores/faults';
+import { type RunningApp, userActionArbitrary } from '../support/stores/userActions';
 import { formatLocalTime } from '../support/times';
-import { readRecords } from '../support/transferHistory';
-import { leaveAndReturn, type RunningApp, userActionArbitrary } from '../support/userActions';
 
 const stepArbitrary = fc.record({
   action: userActionArbitrary,
@@ -20,6 +19,10 @@ const stepArbitrary = fc.record({
 function listRecordIds({ phone }: RunningApp) {
   const { sessions, checks } = readRecords(phone);
   return [...sessions, ...checks].map(({ id }) => id);
+}
+
+function countSessionsInProgress({ phone }: RunningApp) {
+  return phone.openDatabase().getAll("SELECT id FROM sessions WHERE status = 'in_progress'").length;
 }
 
 /** Runs seeded random steps, and calls `assertInvariant` after each with the records that must remain. */
@@ -40,7 +43,7 @@ async function assertAfterEachStep(
       if (faultIndex !== null) phone.faults.failNextWrite(faultIndex);
       const deletedIds = (await action.run(app)) ?? [];
       phone.faults.disarm();
-      if (faultIndex !== null) leaveAndReturn(phone, () => advancePastCleanupRetry(phone));
+      if (faultIndex !== null) phone.system.runInBackground(() => advancePastCleanupRetry(phone));
       await app.stores.reminders.waitUntilIdle();
       await assertInvariant(
         app,
@@ -56,14 +59,17 @@ it('loses no committed record', () =>
     expect(listRecordIds(app)).toEqual(expect.arrayContaining(retainedIds));
   }));
 
-it('has at most one session in progress, and one whenever the player runs', () =>
-  assertAfterEachStep(({ phone, stores }) => {
-    const rows = phone
-      .openDatabase()
-      .getAll("SELECT id FROM sessions WHERE status = 'in_progress'");
-
-    expect(stores.session.state.player ? [1] : [0, 1]).toContain(rows.length);
+it('has at most one session in progress', () =>
+  assertAfterEachStep((app) => {
+    expect(countSessionsInProgress(app)).toBeLessThanOrEqual(1);
   }));
+
+it('has a session in progress whenever the player runs', () => {
+  expect.hasAssertions();
+  return assertAfterEachStep((app) => {
+    if (app.stores.session.state.player) expect(countSessionsInProgress(app)).toBe(1);
+  });
+});
 
 it('keeps the pending reminders equal to the plan', () =>
   assertAfterEachStep(({ phone }) => {

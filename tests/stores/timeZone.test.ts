@@ -1,14 +1,12 @@
 import type { FakePhone } from '../../dev/fakes/fakePhone';
 import { buildSession } from '../../dev/scenarios/records';
 import { launchOnPhone, launchStores } from '../support/launchStores';
-import { listDeliveryTimes } from '../support/reminders';
+import { listDeliveryTimes } from '../support/phoneState';
 
 function returnInTimeZone(phone: FakePhone, timeZone: string) {
   const reload = jest.fn();
   phone.system.subscribeToReloads(reload);
-  phone.system.setVisibility('background');
-  phone.clock.setTimeZone(timeZone);
-  phone.system.setVisibility('foreground');
+  phone.system.runInBackground(() => phone.clock.setTimeZone(timeZone));
   phone.clock.advance(2000);
   return reload;
 }

@@ -2,7 +2,7 @@ import { buildCheck, buildSession } from '../../dev/scenarios/records';
 import { getWeekday, listDates } from '../../src/domain/calendar';
 import { DEFAULT_SCHEDULE } from '../../src/domain/schedule/schedule';
 import { launchStores } from '../support/launchStores';
-import { loadCard } from '../support/transferHistory';
+import { loadCard } from '../support/stores/loadCard';
 
 const buildSessions = (dates: string[]) => dates.map((date) => buildSession(date));
 
@@ -65,13 +65,19 @@ it('counts partial sessions in the minutes but not in the resets', async () => {
   expect(loadCard(stores, '2027-03-01')).toMatchObject({ completedCount: 2, minutesMoving: 4 });
 });
 
-it("shows a past week's streak as of its Sunday, and today's for the current week", async () => {
+it("shows a past week's streak as of its Sunday", async () => {
   const { stores } = await launchStores({
     now: '2027-03-10T12:00',
     sessions: buildSessions([...listDates('2027-03-01', 5), '2027-03-09']),
   });
-
   expect(loadCard(stores, '2027-03-01')?.streak).toBe(5);
+});
+
+it("shows today's streak for the current week", async () => {
+  const { stores } = await launchStores({
+    now: '2027-03-10T12:00',
+    sessions: buildSessions([...listDates('2027-03-01', 5), '2027-03-09']),
+  });
   expect(loadCard(stores, '2027-03-08')?.streak).toBe(1);
 });
 
@@ -85,10 +91,13 @@ it("takes the grades from the week's own Monday and Friday", async () => {
   expect(loadCard(stores, '2027-03-08')).toMatchObject({ mondayLetter: 'B', fridayLetter: null });
 });
 
-it('offers the weeks from the install week to the current week', async () => {
+it('offers no week before the install week', async () => {
   const { stores } = await launchStores({ now: '2027-03-17T10:00' });
-
   expect(loadCard(stores, '2026-01-01')?.weekStart).toBe('2027-03-01');
+});
+
+it('offers no week after the current week', async () => {
+  const { stores } = await launchStores({ now: '2027-03-17T10:00' });
   expect(loadCard(stores, '2028-01-01')?.weekStart).toBe('2027-03-15');
 });
 

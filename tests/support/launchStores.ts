@@ -17,3 +17,5 @@ export async function launchOnPhone(phone: FakePhone) {
 export async function launchStores(options?: PhoneOptions) {
   return launchOnPhone(await createPhone(options));
 }
+
+export type LaunchedApp = Awaited<ReturnType<typeof launchOnPhone>>;

@@ -4,12 +4,13 @@ import { createFakeAppServices } from '../../dev/fakes/createFakeAppServices';
 import type { FakePhone } from '../../dev/fakes/fakePhone';
 import { App } from '../../src/App';
 import { createPhone, type PhoneOptions } from './createPhone';
+import { flushPromises } from './flushPromises';
 
 /** Runs `action` on the phone, then lets the stores and React settle. */
 export async function actOnPhone(action: () => void = () => undefined) {
   await act(async () => {
     action();
-    await new Promise((resolve) => setTimeout(resolve));
+    await flushPromises();
   });
 }
 
@@ -32,6 +33,14 @@ export async function renderApp(options?: PhoneOptions) {
 
 export async function advanceSeconds(phone: FakePhone, seconds: number) {
   await actOnPhone(() => phone.clock.advance(seconds * 1000));
+}
+
+export async function advanceTo(phone: FakePhone, localTime: string) {
+  await actOnPhone(() => phone.clock.advanceTo(localTime));
+}
+
+export async function tapReminder(phone: FakePhone) {
+  await actOnPhone(() => phone.notifications.respond('start'));
 }
 
 export async function pressControl(

@@ -20,3 +20,6 @@ export function parseTime(localTime: string): LocalDateTime {
 export function formatLocalTime({ date, minute }: LocalDateTime) {
   return `${date}T${formatMinute(minute)}`;
 }
+
+/** A check day, in the second week after the default onboarding. */
+export const MONDAY_MORNING = '2027-03-08T10:00';

@@ -51,6 +51,7 @@ describe.each(MOTIONS)('in every frame of $name', ({ motion }) => {
   it('nothing is drawn below the ground', () => {
     for (const pose of listPoses(motion)) {
       const points = drawBody(pose).flatMap(({ d }) => [...d.matchAll(/,([\d.-]+)/g)]);
+      expect(points).not.toHaveLength(0);
       // The control points of a rounded end lie up to 2 units outside the curve.
       expect(Math.max(...points.map(([, y]) => Number(y)))).toBeLessThan(2);
     }

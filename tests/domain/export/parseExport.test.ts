@@ -1,8 +1,8 @@
 import { parseExport } from '../../../src/domain/export/parseExport';
-import { VERSION_1_EXPORT } from '../../support/transferHistory';
+import { VERSION_1_EXPORT } from '../../support/exportFixture';
 
 /** Parses the version 1 export with the value at `path` replaced; undefined removes it. */
-function parseWith(path: string, value: unknown) {
+function parseWithValue(path: string, value: unknown) {
   const file = JSON.parse(VERSION_1_EXPORT);
   const keys = path.split('.');
   const parent = keys.slice(0, -1).reduce((object, key) => object[key], file);
@@ -78,7 +78,7 @@ it.each([
   ['scheduleVersions.0.intervalMinutes', 21, 'must fit 1 to 24 resets'],
   ['scheduleVersions.0.endMinute', 500, 'must fit 1 to 24 resets'],
 ])('names the record and the rule when %s is %j', (path, value, detail) => {
-  expectDetail(parseWith(path, value), detail);
+  expectDetail(parseWithValue(path, value), detail);
 });
 
 it('rejects a number that overflows to infinity', () => {
@@ -90,32 +90,32 @@ it('rejects a number that overflows to infinity', () => {
 it('rejects two sessions with one id', () => {
   const { id } = JSON.parse(VERSION_1_EXPORT).sessions[0];
 
-  expectDetail(parseWith('sessions.2.id', id), 'Reset 3 in this file has the same "id"');
+  expectDetail(parseWithValue('sessions.2.id', id), 'Reset 3 in this file has the same "id"');
 });
 
 it('rejects two checks on one date', () => {
   const [check] = JSON.parse(VERSION_1_EXPORT).checks;
 
   expectDetail(
-    parseWith('checks.1', { ...check, id: 'other' }),
+    parseWithValue('checks.1', { ...check, id: 'other' }),
     'Posture check 2 in this file has the same "localDate"',
   );
 });
 
 it('normalizes an instant to UTC with milliseconds', () => {
-  expect(parseWith('sessions.0.startedAt', '2027-03-01T09:51:04-08:00')).toHaveProperty(
+  expect(parseWithValue('sessions.0.startedAt', '2027-03-01T09:51:04-08:00')).toHaveProperty(
     'history.sessions.0.startedAt',
     '2027-03-01T17:51:04.000Z',
   );
 });
 
 it('ignores a photo name', () => {
-  expect(parseWith('checks.0.photoFileName', 'other-check.jpg')).toHaveProperty(
+  expect(parseWithValue('checks.0.photoFileName', 'other-check.jpg')).toHaveProperty(
     'history.checks.0.photoFileName',
     null,
   );
 });
 
 it('derives the grade from the points', () => {
-  expect(parseWith('checks.0.score', 100)).toHaveProperty('history.checks.0.score', 88);
+  expect(parseWithValue('checks.0.score', 100)).toHaveProperty('history.checks.0.score', 88);
 });

@@ -25,7 +25,7 @@ const DETECTED = {
 };
 const UNCERTAIN_EAR = { ...DETECTED.ear, confidence: 0.29 };
 
-function detect(changes = {}, cameraRollDeg = 0) {
+function buildDraft(changes = {}, cameraRollDeg = 0) {
   return applyDetection(createDraft({ ...EXPOSURE, cameraRollDeg }), { ...DETECTED, ...changes });
 }
 
@@ -34,15 +34,15 @@ it.each([
   [10.1, 'tilted'],
   [-10.1, 'tilted'],
 ])('with a roll of %d° finds the problem %s', (rollDeg, expected) => {
-  expect(findDraftProblem(detect({}, rollDeg))).toBe(expected);
+  expect(findDraftProblem(buildDraft({}, rollDeg))).toBe(expected);
 });
 
 it('reports the tilt before a point that needs placement', () => {
-  expect(findDraftProblem(detect({ ear: UNCERTAIN_EAR }, 11))).toBe('tilted');
+  expect(findDraftProblem(buildDraft({ ear: UNCERTAIN_EAR }, 11))).toBe('tilted');
 });
 
 it('subtracts the roll from the saved angles', () => {
-  const check = toPostureCheck(detect({}, 2), 'id', null);
+  const check = toPostureCheck(buildDraft({}, 2), 'id', null);
 
   expect(check).toMatchObject({ headAngleDeg: 2, trunkAngleDeg: 0, cameraRollDeg: 2 });
 });
@@ -50,50 +50,56 @@ it('subtracts the roll from the saved angles', () => {
 it('keeps the default positions when no point is confident', () => {
   const point = { x: 5, y: 5, confidence: 0.1 };
 
-  expect(detect({ ear: point, shoulder: point, hip: point })).toEqual(createDraft(EXPOSURE));
+  expect(buildDraft({ ear: point, shoulder: point, hip: point })).toEqual(createDraft(EXPOSURE));
 });
 
 it('ignores the shoulder separation of a torso that was not found', () => {
-  const draft = detect({ hip: { ...DETECTED.hip, confidence: 0.1 }, shoulderSeparationRatio: 3 });
+  const draft = buildDraft({
+    hip: { ...DETECTED.hip, confidence: 0.1 },
+    shoulderSeparationRatio: 3,
+  });
 
   expect(findDraftProblem(confirmPoint(draft, 'hip'))).toBeNull();
 });
 
 it('still reports a front view after its ear is placed', () => {
-  const draft = detect({ ear: UNCERTAIN_EAR, shoulderSeparationRatio: 0.6 });
+  const draft = buildDraft({ ear: UNCERTAIN_EAR, shoulderSeparationRatio: 0.6 });
 
   expect(findDraftProblem(confirmPoint(draft, 'ear'))).toBe('not_side_on');
 });
 
 it('does not count a move as placement', () => {
-  const draft = movePoint(detect({ ear: UNCERTAIN_EAR }), 'ear', { x: 1, y: 0 });
+  const draft = movePoint(buildDraft({ ear: UNCERTAIN_EAR }), 'ear', { x: 1, y: 0 });
 
   expect(findDraftProblem(draft)).toBe('low_confidence');
 });
 
 it('keeps a moved point inside the photo', () => {
-  expect(movePoint(detect(), 'ear', { x: 9000, y: -9000 }).ear).toMatchObject({ x: 1080, y: 0 });
+  expect(movePoint(buildDraft(), 'ear', { x: 9000, y: -9000 }).ear).toMatchObject({
+    x: 1080,
+    y: 0,
+  });
 });
 
 it('marks a draft with a moved point as manually adjusted', () => {
-  expect(movePoint(detect(), 'hip', { x: 1, y: 0 }).isManuallyAdjusted).toBe(true);
+  expect(movePoint(buildDraft(), 'hip', { x: 1, y: 0 }).isManuallyAdjusted).toBe(true);
 });
 
 it('keeps the zoom target while a point moves', () => {
-  const draft = confirmPoint(movePoint(detect(), 'ear', { x: 50, y: 0 }), 'ear');
+  const draft = confirmPoint(movePoint(buildDraft(), 'ear', { x: 50, y: 0 }), 'ear');
 
   expect(draft.zoomTarget?.ear).toEqual(DETECTED.ear);
 });
 
 it('has no zoom target until the last point is placed', () => {
-  const draft = detect({ ear: UNCERTAIN_EAR });
+  const draft = buildDraft({ ear: UNCERTAIN_EAR });
 
   expect(draft.zoomTarget).toBeNull();
   expect(confirmPoint(draft, 'ear').zoomTarget).not.toBeNull();
 });
 
 it('requires each point to be placed when the side-on test is overridden', () => {
-  const { ear, shoulder, hip } = requirePlacement(detect({ shoulderSeparationRatio: 0.6 }));
+  const { ear, shoulder, hip } = requirePlacement(buildDraft({ shoulderSeparationRatio: 0.6 }));
 
   expect([ear.confidence, shoulder.confidence, hip.confidence]).toEqual([0, 0, 0]);
 });

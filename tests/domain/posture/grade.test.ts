@@ -4,13 +4,13 @@ const createLandmark = (x, y) => ({ x, y, confidence: 1 });
 
 /** Angles are clockwise from image-up. */
 function createLandmarks({ headDeg, trunkDeg }) {
-  const extend = ({ x, y }, angleDeg, lengthPx) => {
+  const offsetLandmark = ({ x, y }, angleDeg, lengthPx) => {
     const angleRad = (angleDeg * Math.PI) / 180;
     return createLandmark(x + Math.sin(angleRad) * lengthPx, y - Math.cos(angleRad) * lengthPx);
   };
   const hip = createLandmark(540, 1200);
-  const shoulder = extend(hip, trunkDeg, 600);
-  return { ear: extend(shoulder, headDeg, 200), shoulder, hip };
+  const shoulder = offsetLandmark(hip, trunkDeg, 600);
+  return { ear: offsetLandmark(shoulder, headDeg, 200), shoulder, hip };
 }
 
 describe('computeGrade', () => {

@@ -3,7 +3,7 @@ import { formatMinute, parseMinute } from '../../support/times';
 
 const SLOTS = ['09:50', '10:40', '11:30'].map(parseMinute);
 
-function findDoneSlot(start: string, slot: string | null) {
+function listDoneSlots(start: string, slot: string | null) {
   const session = { startMinute: parseMinute(start), slotMinute: slot ? parseMinute(slot) : null };
   const marks = listSlotMarks(SLOTS, [session], parseMinute('12:00'));
   return marks
@@ -12,7 +12,7 @@ function findDoneSlot(start: string, slot: string | null) {
 }
 
 it("assigns a reminder's session to its slot, however late it starts", () => {
-  expect(findDoneSlot('11:45', '09:50')).toEqual(['09:50']);
+  expect(listDoneSlots('11:45', '09:50')).toEqual(['09:50']);
 });
 
 it.each([
@@ -20,11 +20,11 @@ it.each([
   ['10:30', '10:40'],
   ['07:00', '09:50'],
 ])('assigns a manual session at %s to %s', (start, expectedSlot) => {
-  expect(findDoneSlot(start, null)).toEqual([expectedSlot]);
+  expect(listDoneSlots(start, null)).toEqual([expectedSlot]);
 });
 
 it('assigns a session by its start when its slot is no longer scheduled', () => {
-  expect(findDoneSlot('11:00', '11:00')).toEqual(['10:40']);
+  expect(listDoneSlots('11:00', '11:00')).toEqual(['10:40']);
 });
 
 it('marks the slots without a session as missed, next and upcoming', () => {

@@ -1,8 +1,7 @@
 import { listUpcomingDayOffPeriods } from '../../../src/domain/schedule/daysOff';
-import { DEFAULT_SCHEDULE } from '../../../src/domain/schedule/schedule';
-import { parseTime } from '../../support/times';
+import { buildVersion } from '../../support/schedules';
 
-const VERSIONS = [{ ...DEFAULT_SCHEDULE, effectiveFrom: parseTime('2027-03-01T08:00') }];
+const VERSIONS = [buildVersion('2027-03-01T08:00')];
 
 function listPeriods(daysOff: string[], today: string) {
   return listUpcomingDayOffPeriods({ versions: VERSIONS, daysOff: new Set(daysOff) }, today);

@@ -1,15 +1,14 @@
 import type { FakePhone } from '../../../dev/fakes/fakePhone';
 import { buildCheck, buildSession } from '../../../dev/scenarios/records';
-import { DEFAULT_SCHEDULE } from '../../../src/domain/schedule/schedule';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 import { launchOnPhone, launchStores } from '../../support/launchStores';
-import { parseTime } from '../../support/times';
-import { readRecords } from '../../support/transferHistory';
+import { readRecords } from '../../support/phoneState';
+import { buildVersion } from '../../support/schedules';
 
 /** Every stored record has an id, a file name or a date that matches this. */
-const RECORD_TRACE = /private-|2027-03-0[15]/;
+const RECORD_PATTERN = /private-|2027-03-0[15]/;
 
-const NOTHING_LEFT = {
+const NO_STORED_DATA = {
   hasRecordInFile: false,
   photos: [],
   temporaryFiles: [],
@@ -37,9 +36,9 @@ async function launchWithData() {
   return app;
 }
 
-function listRemains({ databaseFile, photos, notifications }: FakePhone) {
+function readStoredData({ databaseFile, photos, notifications }: FakePhone) {
   return {
-    hasRecordInFile: RECORD_TRACE.test(Buffer.from(databaseFile.readBytes()).toString('latin1')),
+    hasRecordInFile: RECORD_PATTERN.test(Buffer.from(databaseFile.readBytes()).toString('latin1')),
     photos: photos.listFileNames(),
     temporaryFiles: [...photos.temporaryUris],
     pendingReminders: notifications.listPending(),
@@ -49,13 +48,13 @@ function listRemains({ databaseFile, photos, notifications }: FakePhone) {
 
 it("leaves no record in the database file's bytes, no file and no reminder", async () => {
   const { phone, stores } = await launchWithData();
-  for (const [kind, remains] of Object.entries(listRemains(phone))) {
-    expect(NOTHING_LEFT).not.toHaveProperty(kind, remains);
+  for (const [kind, value] of Object.entries(readStoredData(phone))) {
+    expect(NO_STORED_DATA).not.toHaveProperty(kind, value);
   }
 
   await stores.data.deleteAllData();
 
-  expect(listRemains(phone)).toEqual(NOTHING_LEFT);
+  expect(readStoredData(phone)).toEqual(NO_STORED_DATA);
 });
 
 it('restores the default settings, with reminders off and the disclaimer accepted', async () => {
@@ -75,9 +74,7 @@ it('starts a default schedule now', async () => {
 
   await stores.data.deleteAllData();
 
-  expect(readRecords(phone).versions).toEqual([
-    { ...DEFAULT_SCHEDULE, effectiveFrom: parseTime('2027-03-09T09:55') },
-  ]);
+  expect(readRecords(phone).versions).toEqual([buildVersion('2027-03-09T09:55')]);
 });
 
 it('leaves no record in any store', async () => {
@@ -85,13 +82,13 @@ it('leaves no record in any store', async () => {
   stores.weeklyCard.selectWeek('2027-03-01');
   stores.history.open();
   stores.checkDetail.open('2027-03-05');
-  // The calendar lists every date of the month, so a date alone is no trace here.
-  const storedTrace = /private-|"(completedCount|secondsActive)":[1-9]|Letter":"/;
-  expect(JSON.stringify(stores)).toMatch(storedTrace);
+  // The calendar lists every date of the month, so a date alone does not identify a record here.
+  const recordPattern = /private-|"(completedCount|secondsActive)":[1-9]|Letter":"/;
+  expect(JSON.stringify(stores)).toMatch(recordPattern);
 
   await stores.data.deleteAllData();
 
-  expect(JSON.stringify(stores)).not.toMatch(storedTrace);
+  expect(JSON.stringify(stores)).not.toMatch(recordPattern);
 });
 
 it('schedules nothing after a relaunch', async () => {
@@ -101,33 +98,36 @@ it('schedules nothing after a relaunch', async () => {
 
   await launchOnPhone(phone);
 
-  expect(listRemains(phone)).toEqual(NOTHING_LEFT);
+  expect(readStoredData(phone)).toEqual(NO_STORED_DATA);
 });
 
 it('finishes at the next launch after a kill that follows the commit', async () => {
-  // A twin phone supplies the database file as it is at the commit, before any cleanup.
-  const twin = await launchWithData();
+  // A second phone supplies the database file as it is at the commit, before any cleanup.
+  const referenceApp = await launchWithData();
   const { phone, kill } = await launchWithData();
   kill();
-  twin.phone.databaseFile.subscribeToCommits(() =>
-    phone.databaseFile.writeBytes(twin.phone.databaseFile.readBytes()),
+  referenceApp.phone.databaseFile.subscribeToCommits(() =>
+    phone.databaseFile.writeBytes(referenceApp.phone.databaseFile.readBytes()),
   );
-  await twin.stores.data.deleteAllData();
+  await referenceApp.stores.data.deleteAllData();
 
   await launchOnPhone(phone);
 
   // A reminder that was already delivered holds no record, and stays until it is dismissed.
-  expect(listRemains(phone)).toEqual({ ...NOTHING_LEFT, deliveredReminders: expect.any(Array) });
+  expect(readStoredData(phone)).toEqual({
+    ...NO_STORED_DATA,
+    deliveredReminders: expect.any(Array),
+  });
 });
 
 it('keeps every record, photo and reminder when the transaction fails', async () => {
   const { phone, stores } = await launchWithData();
-  const expected = [readRecords(phone), listRemains(phone)];
+  const expected = [readRecords(phone), readStoredData(phone)];
   phone.faults.failNextWrite(4);
 
   await stores.data.deleteAllData();
 
-  expect([readRecords(phone), listRemains(phone)]).toEqual(expected);
+  expect([readRecords(phone), readStoredData(phone)]).toEqual(expected);
 });
 
 it('deletes the files and reminders although VACUUM fails', async () => {
@@ -135,7 +135,7 @@ it('deletes the files and reminders although VACUUM fails', async () => {
   phone.databaseFile.subscribeToCommits(() => phone.faults.failNextWrite());
 
   expect(await stores.data.deleteAllData()).toBe(false);
-  expect(listRemains(phone)).toEqual(NOTHING_LEFT);
+  expect(readStoredData(phone)).toEqual(NO_STORED_DATA);
 });
 
 it('dismisses delivered reminders although a cancellation fails', async () => {
@@ -147,16 +147,24 @@ it('dismisses delivered reminders although a cancellation fails', async () => {
 });
 
 // Five tables, two defaults, the commit, VACUUM, two photos and one temporary file.
-it.each(Array.from({ length: 12 }, (_, index) => index))(
-  'shows an error when write %i fails, and finishes on a retry',
-  async (skipCount) => {
-    const { phone, stores } = await launchWithData();
-    phone.faults.failNextWrite(skipCount);
+describe.each(Array.from({ length: 12 }, (_, index) => index))(
+  'when write %i fails',
+  (skipCount) => {
+    it('shows an error', async () => {
+      const { phone, stores } = await launchWithData();
+      phone.faults.failNextWrite(skipCount);
 
-    expect(await stores.data.deleteAllData()).toBe(false);
-    expect(stores.toasts.state.latest?.kind).toBe('error');
+      expect(await stores.data.deleteAllData()).toBe(false);
+      expect(stores.toasts.state.latest?.kind).toBe('error');
+    });
 
-    expect(await stores.data.deleteAllData()).toBe(true);
-    expect(listRemains(phone)).toEqual(NOTHING_LEFT);
+    it('finishes on a retry', async () => {
+      const { phone, stores } = await launchWithData();
+      phone.faults.failNextWrite(skipCount);
+      await stores.data.deleteAllData();
+
+      expect(await stores.data.deleteAllData()).toBe(true);
+      expect(readStoredData(phone)).toEqual(NO_STORED_DATA);
+    });
   },
 );

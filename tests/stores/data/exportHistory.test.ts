@@ -1,7 +1,8 @@
 import { buildCheck, buildSession } from '../../../dev/scenarios/records';
 import { DEFAULT_SCHEDULE } from '../../../src/domain/schedule/schedule';
+import { VERSION_1_EXPORT } from '../../support/exportFixture';
 import { launchStores } from '../../support/launchStores';
-import { exportText, importText, VERSION_1_EXPORT } from '../../support/transferHistory';
+import { exportText, importText } from '../../support/stores/transferHistory';
 
 it('writes the same fields and values as the version 1 file', async () => {
   const fixture = JSON.parse(VERSION_1_EXPORT);

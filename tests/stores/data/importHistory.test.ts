@@ -1,6 +1,11 @@
 import { buildCheck, buildSession } from '../../../dev/scenarios/records';
+import { createPhone } from '../../support/createPhone';
+import { VERSION_1_EXPORT } from '../../support/exportFixture';
 import { launchStores } from '../../support/launchStores';
-import { importText, loadCard, readRecords, VERSION_1_EXPORT } from '../../support/transferHistory';
+import { readRecords } from '../../support/phoneState';
+import { injectEachFault } from '../../support/stores/faults';
+import { loadCard } from '../../support/stores/loadCard';
+import { importText } from '../../support/stores/transferHistory';
 
 const NEW_INSTALL = { now: '2027-03-08T09:00', onboardedAt: '2027-03-08T08:00' };
 
@@ -39,15 +44,21 @@ it('changes nothing on a second import', async () => {
   expect(readRecords(app.phone)).toEqual(expectedRecords);
 });
 
-it("keeps a date's existing check and its photo, and counts the imported one as skipped", async () => {
+it('counts a check as skipped when its date already has one', async () => {
   const check = buildCheck('2027-03-01', 70, { photoFileName: 'monday.jpg' });
   const app = await launchStores({ checks: [check] });
-
   const result = await importText(app, VERSION_1_EXPORT);
 
   expect(result).toMatchObject({
     counts: { checks: { addedCount: 0, existingCount: 0 }, skippedCheckCount: 1 },
   });
+});
+
+it("keeps a date's existing check with its photo", async () => {
+  const check = buildCheck('2027-03-01', 70, { photoFileName: 'monday.jpg' });
+  const app = await launchStores({ checks: [check] });
+  await importText(app, VERSION_1_EXPORT);
+
   expect(readRecords(app.phone).checks).toEqual([check]);
 });
 
@@ -87,20 +98,38 @@ it('imports no record when the last one is invalid', async () => {
   expect(readRecords(app.phone)).toEqual(expectedRecords);
 });
 
-it('changes nothing and shows an error when any one write fails', async () => {
-  const app = await launchStores(NEW_INSTALL);
-  const expectedRecords = readRecords(app.phone);
-  let failureCount = 0;
+describe('when any one write fails', () => {
+  const importWithEachFault = () =>
+    injectEachFault(
+      () => launchStores(NEW_INSTALL),
+      (app) => importText(app, VERSION_1_EXPORT),
+    );
 
-  app.phone.faults.failNextWrite(failureCount);
-  while ((await importText(app, VERSION_1_EXPORT)) === null) {
-    expect(readRecords(app.phone)).toEqual(expectedRecords);
-    expect(app.stores.toasts.state.latest?.kind).toBe('error');
-    app.phone.faults.failNextWrite(++failureCount);
-  }
-  app.phone.faults.disarm();
+  it('changes nothing', async () => {
+    const expectedRecords = readRecords(await createPhone(NEW_INSTALL));
+    let failureCount = 0;
 
-  // The file has six records and a schedule, and the commit is a write too.
-  expect(failureCount).toBeGreaterThanOrEqual(8);
-  expect(readRecords(app.phone).sessions).toHaveLength(3);
+    for await (const { phone } of importWithEachFault()) {
+      expect(readRecords(phone)).toEqual(expectedRecords);
+      failureCount++;
+    }
+
+    // The file has six records and a schedule, and the commit is a write too.
+    expect(failureCount).toBeGreaterThanOrEqual(8);
+  });
+
+  it('shows an error instead of a result', async () => {
+    for await (const { stores } of importWithEachFault()) {
+      expect(stores.toasts.state.latest?.kind).toBe('error');
+      expect(stores.data.state.importResult).toBeNull();
+    }
+  });
+
+  it('imports the file on a retry', async () => {
+    for await (const app of importWithEachFault()) {
+      await importText(app, VERSION_1_EXPORT);
+
+      expect(readRecords(app.phone).sessions).toHaveLength(3);
+    }
+  });
 });

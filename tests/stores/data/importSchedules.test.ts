@@ -3,9 +3,11 @@ import { getWeekday, listDates } from '../../../src/domain/calendar';
 import { DEFAULT_SCHEDULE } from '../../../src/domain/schedule/schedule';
 import type { PhoneOptions } from '../../support/createPhone';
 import { launchStores } from '../../support/launchStores';
-import { exportText, importText, loadCard, readRecords } from '../../support/transferHistory';
+import { readRecords } from '../../support/phoneState';
+import { loadCard } from '../../support/stores/loadCard';
+import { exportText, importText } from '../../support/stores/transferHistory';
 
-const now = '2027-03-22T09:00';
+const NOW = '2027-03-22T09:00';
 
 function buildMondayToThursdaySessions(firstDate: string, dayCount: number) {
   const dates = listDates(firstDate, dayCount).filter((date) => getWeekday(date) <= 4);
@@ -14,7 +16,7 @@ function buildMondayToThursdaySessions(firstDate: string, dayCount: number) {
 
 /** Three weeks without a missed day: a streak of 12. */
 const MONDAY_TO_THURSDAY_PHONE: PhoneOptions = {
-  now,
+  now: NOW,
   schedule: { workdays: [1, 2, 3, 4] },
   sessions: buildMondayToThursdaySessions('2027-03-01', 21),
 };
@@ -29,7 +31,7 @@ async function transferHistory(from: PhoneOptions, to: PhoneOptions) {
 
 it('keeps the current schedule and its reminders', async () => {
   const { phone, stores } = await transferHistory(MONDAY_TO_THURSDAY_PHONE, {
-    now,
+    now: NOW,
     onboardedAt: '2027-02-01T08:00',
   });
 
@@ -40,7 +42,7 @@ it('keeps the current schedule and its reminders', async () => {
 it("counts each phone's weeks by that phone's schedule", async () => {
   const { stores } = await transferHistory(
     { ...MONDAY_TO_THURSDAY_PHONE, sessions: buildMondayToThursdaySessions('2027-03-01', 14) },
-    { now, onboardedAt: '2027-03-15T08:00', sessions: [buildSession('2027-03-15')] },
+    { now: NOW, onboardedAt: '2027-03-15T08:00', sessions: [buildSession('2027-03-15')] },
   );
 
   expect(loadCard(stores, '2027-03-08')?.elapsedSlotCount).toBe(40);
@@ -49,7 +51,7 @@ it("counts each phone's weeks by that phone's schedule", async () => {
 
 it('keeps the imported streak when this phone was set up earlier and left idle', async () => {
   const { stores } = await transferHistory(MONDAY_TO_THURSDAY_PHONE, {
-    now,
+    now: NOW,
     onboardedAt: '2027-03-10T08:00',
   });
 
@@ -58,7 +60,7 @@ it('keeps the imported streak when this phone was set up earlier and left idle',
 
 it("keeps this phone's streak when the file's phone was tried for one day", async () => {
   const { stores } = await transferHistory(
-    { now, onboardedAt: '2027-03-10T08:00', sessions: [buildSession('2027-03-10')] },
+    { now: NOW, onboardedAt: '2027-03-10T08:00', sessions: [buildSession('2027-03-10')] },
     MONDAY_TO_THURSDAY_PHONE,
   );
 
@@ -67,7 +69,7 @@ it("keeps this phone's streak when the file's phone was tried for one day", asyn
 
 it('applies the latest change to the days when both phones were in use', async () => {
   const { stores } = await transferHistory(
-    { now, onboardedAt: '2027-03-08T08:00', sessions: [buildSession('2027-03-15')] },
+    { now: NOW, onboardedAt: '2027-03-08T08:00', sessions: [buildSession('2027-03-15')] },
     MONDAY_TO_THURSDAY_PHONE,
   );
 

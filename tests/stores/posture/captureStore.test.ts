@@ -1,6 +1,6 @@
-import { flushPromises } from '../../device/flushPromises';
 import type { PhoneOptions } from '../../support/createPhone';
-import { launchOnMonday } from '../../support/gradingStores';
+import { flushPromises } from '../../support/flushPromises';
+import { launchOnMonday } from '../../support/stores/grading';
 
 async function launchWithCamera(options?: PhoneOptions) {
   const { phone, stores } = await launchOnMonday(options);
@@ -66,11 +66,16 @@ it('stops reading the sensor when the camera is disconnected', async () => {
 });
 
 it('takes no photo when the countdown ends on Tuesday', async () => {
-  const { phone, stores, runTimer } = await launchWithCamera({ now: '2027-03-08T23:59:55' });
-
+  const { phone, runTimer } = await launchWithCamera({ now: '2027-03-08T23:59:55' });
   await runTimer();
 
   expect(phone.photos.temporaryUris.size).toBe(0);
+});
+
+it('names the check days when the countdown ends on Tuesday', async () => {
+  const { stores, runTimer } = await launchWithCamera({ now: '2027-03-08T23:59:55' });
+  await runTimer();
+
   expect(stores.toasts.state.latest?.message).toBe('Posture checks are on Mondays and Fridays.');
 });
 

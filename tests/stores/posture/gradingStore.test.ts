@@ -1,7 +1,7 @@
 import { UPRIGHT_LANDMARKS } from '../../../dev/samples/samples';
-import { flushPromises } from '../../device/flushPromises';
-import { createOutputs } from '../../pose/modelOutputs';
-import { launchOnMonday, launchWithDraft, startGrading } from '../../support/gradingStores';
+import { flushPromises } from '../../support/flushPromises';
+import { createOutputs } from '../../support/modelOutputs';
+import { launchOnMonday, launchWithDraft, startGrading } from '../../support/stores/grading';
 
 const runEmptyModel = async () => Object.values(createOutputs());
 
@@ -76,14 +76,17 @@ it('loads a working model once', async () => {
 it('never overlaps runs when a photo is retaken during detection', async () => {
   const activeCounts: number[] = [];
   let activeCount = 0;
+  let reportRunStart: () => void;
+  const firstRunStart = new Promise<void>((resolve) => (reportRunStart = resolve));
   const app = await launchWithModel(async () => {
     activeCounts.push(++activeCount);
+    reportRunStart();
     await new Promise((resolve) => setTimeout(resolve, 20));
     activeCount -= 1;
     return runEmptyModel();
   });
   const firstDetection = startGrading(app);
-  while (activeCounts.length === 0) await flushPromises();
+  await firstRunStart;
 
   await Promise.all([firstDetection, startGrading(app)]);
 

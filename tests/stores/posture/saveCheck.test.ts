@@ -1,7 +1,8 @@
 import { buildCheck } from '../../../dev/scenarios/records';
 import { readStorage } from '../../support/createPhone';
-import { launchOnMonday, launchWithDraft, startGrading } from '../../support/gradingStores';
 import { launchOnPhone } from '../../support/launchStores';
+import { advancePastCleanupRetry } from '../../support/stores/faults';
+import { launchOnMonday, launchWithDraft, startGrading } from '../../support/stores/grading';
 
 const OLD_CHECK = buildCheck('2027-03-08', 75, { photoFileName: 'old.jpg' });
 
@@ -85,17 +86,29 @@ describe.each([
   });
 });
 
-it('deletes the replaced photo later when its deletion fails', async () => {
-  const { phone, stores } = await launchWithDraft({ checks: [OLD_CHECK] });
-  jest.spyOn(phone.photos, 'delete').mockImplementationOnce(() => {
-    throw new Error('The file is locked');
+describe('when deleting the replaced photo fails', () => {
+  async function saveWithLockedPhoto() {
+    const app = await launchWithDraft({ checks: [OLD_CHECK] });
+    jest.spyOn(app.phone.photos, 'delete').mockImplementationOnce(() => {
+      throw new Error('The file is locked');
+    });
+    await app.stores.grading.save();
+    return app;
+  }
+
+  it('shows an error', async () => {
+    const { stores } = await saveWithLockedPhoto();
+
+    expect(stores.toasts.state.latest?.kind).toBe('error');
   });
-  await stores.grading.save();
-  expect(stores.toasts.state.latest?.kind).toBe('error');
 
-  phone.clock.advance(5000);
+  it('deletes the photo on the automatic retry', async () => {
+    const { phone } = await saveWithLockedPhoto();
 
-  expect(phone.photos.listFileNames()).toEqual(readStorage(phone).checks.listPhotoFileNames());
+    advancePastCleanupRetry(phone);
+
+    expect(phone.photos.listFileNames()).toEqual(readStorage(phone).checks.listPhotoFileNames());
+  });
 });
 
 it('deletes the photo of a check that was unsaved at a kill on the next launch', async () => {

@@ -1,0 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
+export function expectHome() {
+  expect(screen.getByRole('button', { name: 'Start reset now' })).toBeOnTheScreen();
+}
