@@ -4,6 +4,7 @@ export interface Settings {
   readonly areRemindersEnabled: boolean;
   readonly isSoundOn: boolean;
   readonly usesSeatedMoves: boolean;
+  readonly showsGradesOnCard: boolean;
   /** ISO instant; null until onboarding ends. */
   readonly disclaimerAcceptedAt: string | null;
   /** Reminders before this time are suppressed. */
@@ -14,6 +15,7 @@ export const DEFAULT_SETTINGS: Settings = {
   areRemindersEnabled: true,
   isSoundOn: true,
   usesSeatedMoves: false,
+  showsGradesOnCard: true,
   disclaimerAcceptedAt: null,
   pausedUntil: null,
 };

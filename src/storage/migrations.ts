@@ -9,6 +9,7 @@ export const MIGRATIONS: readonly string[] = [
     are_reminders_enabled INTEGER NOT NULL CHECK (are_reminders_enabled IN (0, 1)),
     is_sound_on INTEGER NOT NULL CHECK (is_sound_on IN (0, 1)),
     uses_seated_moves INTEGER NOT NULL CHECK (uses_seated_moves IN (0, 1)),
+    shows_grades_on_card INTEGER NOT NULL CHECK (shows_grades_on_card IN (0, 1)),
     disclaimer_accepted_at TEXT,
     paused_until_date TEXT CHECK (paused_until_date IS date(paused_until_date)),
     paused_until_minute INTEGER CHECK (paused_until_minute BETWEEN 0 AND 1439),

@@ -21,7 +21,10 @@ import type { StoreContext } from './storeContext';
 import { createTimer } from './timer';
 import { createWeeklyCardStore, type WeeklyCardStore } from './weeklyCardStore';
 
-export interface Stores extends Pick<StoreContext, 'toasts' | 'doNotDisturb' | 'unsavedWork'> {
+export interface Stores extends Pick<
+  StoreContext,
+  'toasts' | 'doNotDisturb' | 'unsavedInput' | 'unsavedWork'
+> {
   readonly clock: ClockStore;
   readonly settings: SettingsStore;
   readonly progress: ProgressStore;
@@ -39,16 +42,16 @@ export interface Stores extends Pick<StoreContext, 'toasts' | 'doNotDisturb' | '
 }
 
 export function createStores(context: StoreContext): Stores {
-  const { toasts, doNotDisturb, unsavedWork } = context;
+  const { toasts, doNotDisturb, unsavedInput, unsavedWork } = context;
   const fileCleaner = createFileCleaner(context);
   const clock = createClockStore(context);
   const settings = createSettingsStore(context);
   const progress = createProgressStore(context, clock, settings);
-  const session = createSessionStore(context, settings, progress);
+  const session = createSessionStore(context, settings);
   const reminders = createReminderStore(context, clock, settings);
   const weeklyCard = createWeeklyCardStore(context, clock, progress);
   const data = createDataStore(context, fileCleaner, reminders);
-  const onboarding = createOnboardingStore(settings, reminders);
+  const onboarding = createOnboardingStore(context, settings, reminders);
   const checks = createCheckStore(context, fileCleaner);
   const checkDetail = createCheckDetailStore(context, checks);
   const grading = createGradingStore(context, fileCleaner);
@@ -64,6 +67,7 @@ export function createStores(context: StoreContext): Stores {
   return {
     toasts,
     doNotDisturb,
+    unsavedInput,
     unsavedWork,
     clock,
     settings,

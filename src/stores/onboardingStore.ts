@@ -3,6 +3,7 @@ import { proxy, ref } from 'valtio/vanilla';
 import { DEFAULT_SCHEDULE, findScheduleProblem, type Schedule } from '../domain/schedule/schedule';
 import type { ReminderStore } from './reminders/reminderStore';
 import type { SettingsStore } from './settingsStore';
+import type { StoreContext } from './storeContext';
 
 interface OnboardingState {
   isDisclaimerAcknowledged: boolean;
@@ -20,6 +21,7 @@ export interface OnboardingStore {
 }
 
 export function createOnboardingStore(
+  context: StoreContext,
   settings: SettingsStore,
   reminders: ReminderStore,
 ): OnboardingStore {
@@ -33,6 +35,8 @@ export function createOnboardingStore(
     const isValid = state.isDisclaimerAcknowledged && !findScheduleProblem(state.schedule);
     return isValid && !state.isFinishing && !settings.state.isOnboarded;
   }
+
+  context.unsavedInput.holdWhile(() => !settings.state.isOnboarded);
 
   return {
     state,

@@ -17,6 +17,8 @@ interface TodayProgress {
   readonly slotMarks: readonly SlotMark[];
   /** Today's completed sessions, which may exceed the slots. */
   readonly completedCount: number;
+  /** Monday to Sunday of the current week. */
+  readonly week: readonly DayStat[];
 }
 
 interface HistoryProgress {
@@ -29,7 +31,6 @@ interface HistoryProgress {
 export interface ProgressStore {
   readonly state: TodayProgress & HistoryProgress;
   loadDayStats: (firstDate: LocalDate, dayCount: number) => DayStat[];
-  loadCurrentWeek: () => DayStat[];
   /** Returns the streak at the end of `date`, or today's streak if `date` is not over. */
   loadStreakThrough: (date: LocalDate) => number;
   /** Returns today's streak if `date` had no completed session. */
@@ -60,6 +61,7 @@ export function createProgressStore(
       nextSlot: findNextSlot(schedule, history.daysOff, now),
       slotMarks: listSlotMarks(listScheduledSlots(history, now.date), completed, now.minute),
       completedCount: completed.length,
+      week: loadDayStats(getWeekStart(now.date), 7),
     };
   }
 
@@ -86,7 +88,6 @@ export function createProgressStore(
   return {
     state,
     loadDayStats,
-    loadCurrentWeek: () => loadDayStats(getWeekStart(getLocalNow().date), 7),
     loadStreakThrough: (date) => getStreaks(sessions.listCompletedDates(), date).current,
     loadStreakWithout: (date) =>
       getStreaks(sessions.listCompletedDates().filter((other) => other !== date)).current,

@@ -21,7 +21,9 @@ export interface StoreContext {
   readonly toasts: ToastStore;
   /** Held while a reminder would interrupt: during a session and in front of the camera. */
   readonly doNotDisturb: SharedCondition;
-  /** Held while reloading the app would lose something that the user entered. */
+  /** Held while a screen has input that is not saved: a check, work hours, onboarding. */
+  readonly unsavedInput: SharedCondition;
+  /** Held while reloading the app would lose something: unsaved input, a session, an import. */
   readonly unsavedWork: SharedCondition;
   /**
    * Runs `write` in one transaction, then notifies the subscribers of `changes`. On failure it shows
@@ -41,6 +43,9 @@ export function createStoreContext(services: StoreServices, storage: Storage): S
   const toasts = createToastStore(services);
   const subscriptions: { topics: readonly Topic[]; listener: () => void }[] = [];
   const cleanups = [storage.close];
+  const unsavedInput = createSharedCondition();
+  const unsavedWork = createSharedCondition();
+  unsavedWork.holdWhile(unsavedInput.isHeld);
 
   function onVisibility(expected: AppVisibility, listener: () => void): void {
     const unsubscribe = services.system.subscribeToVisibility((visibility) => {
@@ -54,7 +59,8 @@ export function createStoreContext(services: StoreServices, storage: Storage): S
     storage,
     toasts,
     doNotDisturb: createSharedCondition(),
-    unsavedWork: createSharedCondition(),
+    unsavedInput,
+    unsavedWork,
     commit({ changes, errorMessage, write }) {
       try {
         storage.runInTransaction(write);

@@ -22,7 +22,6 @@ interface SelectedWeek {
 interface WeeklyCardState {
   /** Null while the screen is closed. */
   week: SelectedWeek | null;
-  showsGrades: boolean;
   isSharing: boolean;
 }
 
@@ -33,7 +32,6 @@ export interface WeeklyCardStore {
   close: () => void;
   /** Selects the week of `date`, or the nearest week that the picker offers. */
   selectWeek: (date: LocalDate) => void;
-  setShowsGrades: (showsGrades: boolean) => void;
   /** Does nothing while a share is open. It never rejects: a failure shows an error toast. */
   share: (view: Parameters<SharingService['shareViewAsPng']>[0]) => Promise<void>;
 }
@@ -45,7 +43,7 @@ export function createWeeklyCardStore(
 ): WeeklyCardStore {
   const { clock, sharing } = context.services;
   const { checks } = context.storage;
-  const state = proxy<WeeklyCardState>({ week: null, showsGrades: true, isSharing: false });
+  const state = proxy<WeeklyCardState>({ week: null, isSharing: false });
 
   function loadCard(weekStart: LocalDate): WeeklyCard {
     const days = progress.loadDayStats(weekStart, 7);
@@ -85,7 +83,6 @@ export function createWeeklyCardStore(
     selectWeek,
     open: () => selectWeek(clock.getLocalNow().date),
     close: () => void (state.week = null),
-    setShowsGrades: (showsGrades) => void (state.showsGrades = showsGrades),
     async share(view) {
       if (state.isSharing || !state.week) return;
       state.isSharing = true;

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import type { WorkHours } from '../../domain/schedule/schedule';
 import { useTimeFormatter } from '../../theme/useTimeFormatter';
@@ -14,12 +14,20 @@ interface WorkHoursRowsProps {
   readonly feedback: ScheduleFeedback;
   /** Returns false if nothing was saved. */
   readonly onSave: (hours: WorkHours) => boolean;
+  /** Runs when the editor opens. The function that it returns runs when the editor closes. */
+  readonly onEdit?: () => () => void;
 }
 
 /** Two rows of a `RowGroup`, for the hours and the interval. Both open the editor. */
-export function WorkHoursRows({ hours, feedback, onSave }: WorkHoursRowsProps): ReactElement {
+export function WorkHoursRows({
+  hours,
+  feedback,
+  onSave,
+  onEdit,
+}: WorkHoursRowsProps): ReactElement {
   const formatTime = useTimeFormatter();
   const [isEditing, setIsEditing] = useState(false);
+  useEffect(() => (isEditing ? onEdit?.() : undefined), [isEditing, onEdit]);
   return (
     <>
       <ActionRow

@@ -1,7 +1,7 @@
 import { isRollGradable } from './cameraRoll';
 import { computeGrade } from './grade';
 import { findLandmarkProblem, type LandmarkProblem } from './landmarkProblem';
-import type { Landmarks } from './landmarks';
+import { LANDMARK_NAMES, type LandmarkName, type Landmarks } from './landmarks';
 import type { PostureCheck } from './postureCheck';
 
 /** What is known at the shutter. */
@@ -15,6 +15,8 @@ export interface CheckDraft extends Exposure, Landmarks {
   /** Null when the model did not measure it, or the user chose to place the points. */
   readonly shoulderSeparationRatio: number | null;
   readonly isManuallyAdjusted: boolean;
+  /** The points that neither the model nor the user has positioned. They cannot be confirmed. */
+  readonly unpositionedNames: readonly LandmarkName[];
   /** The first landmarks that could be graded. The zoom stays on them while points move. */
   readonly zoomTarget: Landmarks | null;
 }
@@ -31,6 +33,7 @@ export function createDraft(exposure: Exposure): CheckDraft {
     hip: { x, y: exposure.imageHeightPx * 0.5, confidence: 0 },
     shoulderSeparationRatio: null,
     isManuallyAdjusted: false,
+    unpositionedNames: LANDMARK_NAMES,
     zoomTarget: null,
   };
 }
@@ -46,6 +49,6 @@ export function toPostureCheck(
   id: string,
   photoFileName: string | null,
 ): PostureCheck {
-  const { shoulderSeparationRatio, zoomTarget, ...storedFields } = draft;
+  const { shoulderSeparationRatio, zoomTarget, unpositionedNames, ...storedFields } = draft;
   return { ...storedFields, ...computeGrade(draft, draft.cameraRollDeg), id, photoFileName };
 }

@@ -19,7 +19,12 @@ export function applyDetection(draft: CheckDraft, detected: DetectedLandmarks): 
   if (LANDMARK_NAMES.every((name) => needsPlacement(detected[name]))) return draft;
   const isTorsoFound = !needsPlacement(detected.shoulder) && !needsPlacement(detected.hip);
   const shoulderSeparationRatio = isTorsoFound ? detected.shoulderSeparationRatio : null;
-  return updateZoomTarget({ ...draft, ...detected, shoulderSeparationRatio });
+  return updateZoomTarget({
+    ...draft,
+    ...detected,
+    shoulderSeparationRatio,
+    unpositionedNames: [],
+  });
 }
 
 /** Keeps the point inside the photo. A point that needs placement still needs `confirmPoint`. */
@@ -28,6 +33,7 @@ export function movePoint(draft: CheckDraft, name: LandmarkName, offsetPx: Point
   return {
     ...draft,
     isManuallyAdjusted: true,
+    unpositionedNames: draft.unpositionedNames.filter((other) => other !== name),
     [name]: {
       x: clamp(point.x + offsetPx.x, 0, draft.imageWidthPx),
       y: clamp(point.y + offsetPx.y, 0, draft.imageHeightPx),
@@ -36,7 +42,9 @@ export function movePoint(draft: CheckDraft, name: LandmarkName, offsetPx: Point
   };
 }
 
+/** Ignores a point at its default position: the defaults line up, so they would score 100. */
 export function confirmPoint(draft: CheckDraft, name: LandmarkName): CheckDraft {
+  if (draft.unpositionedNames.includes(name)) return draft;
   return updateZoomTarget({
     ...draft,
     isManuallyAdjusted: true,

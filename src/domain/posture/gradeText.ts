@@ -15,8 +15,8 @@ export function describeChangeSince(previous: DatedScore | null, current: DatedS
 export function getPostureTip({ headAngleDeg, trunkAngleDeg, score }: Grade): string {
   if (score === MAX_SCORE) return 'Ear, shoulder and hip line up. Remember how this feels.';
   return headAngleDeg >= trunkAngleDeg
-    ? 'Your head angle has the most to gain. Try gliding your chin back, eyes level.'
-    : 'Your trunk angle has the most to gain. Try standing tall, ribs over hips.';
+    ? 'Focus on your head angle. Try gliding your chin back, eyes level.'
+    : 'Focus on your trunk angle. Try standing tall, ribs over hips.';
 }
 
 export function formatAngle(angleDeg: number): string {

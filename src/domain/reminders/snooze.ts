@@ -8,7 +8,7 @@ type SnoozeProblem = 'reaches_next_slot' | 'passes_end' | 'muted';
 export const SNOOZE_PROBLEM_MESSAGES: Record<SnoozeProblem, string> = {
   reaches_next_slot: `Not snoozed: your next reset is within ${SNOOZE_MINUTES} minutes`,
   passes_end: 'Not snoozed: that would be after your work hours',
-  muted: 'Not snoozed: reminders are off right now',
+  muted: 'Not snoozed: reminders are paused or off',
 };
 
 export function findSnoozeProblem(hours: WorkHours, nowMinute: number): SnoozeProblem | null {

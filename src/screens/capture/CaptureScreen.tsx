@@ -40,7 +40,7 @@ export function CaptureScreen(): ReactElement {
       void cameraPermission.refresh();
       capture.clearError();
       grading.preloadModel();
-      return doNotDisturb.holdWhile(() => true);
+      return doNotDisturb.hold();
     }, [cameraPermission, capture, doNotDisturb, grading]),
   );
 

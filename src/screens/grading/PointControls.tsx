@@ -87,7 +87,13 @@ export function PointControls({ draft, selection }: PointControlsProps): ReactEl
           ))}
           <StepSizeSwitch isOn={hasBigSteps} onChange={setHasBigSteps} />
         </View>
-        {isNeeded && <Button label={`Confirm ${name}`} onPress={() => selection.confirm(name)} />}
+        {isNeeded && (
+          <Button
+            label={`Confirm ${name}`}
+            isDisabled={draft.unpositionedNames.includes(name)}
+            onPress={() => selection.confirm(name)}
+          />
+        )}
       </Card>
     </>
   );

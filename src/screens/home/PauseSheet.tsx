@@ -21,10 +21,11 @@ const PAUSE_OPTIONS = [
 ] as const;
 
 export function PauseSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
-  const { clock, settings, toasts } = useStores();
+  const { clock, progress, settings, toasts } = useStores();
   const { now } = useSnapshot(clock.state);
   const formatPauseEnd = usePauseEndFormatter();
   const status = useReminderStatus();
+  const hasSlotsLeft = useSnapshot(progress.state).nextSlot.date === now.date;
 
   function closeIfSaved(isSaved: boolean, confirmation: string): void {
     if (!isSaved) return;
@@ -38,7 +39,7 @@ export function PauseSheet({ onClose }: { readonly onClose: () => void }): React
       onDismiss={onClose}
       footer={<Button label="Cancel" variant="outline" onPress={onClose} />}
     >
-      {(status === 'active' || status === 'paused') && (
+      {hasSlotsLeft && (status === 'active' || status === 'paused') && (
         <RowGroup title="Pause reminders">
           {PAUSE_OPTIONS.map(({ duration, title, icon }) => (
             <ActionRow

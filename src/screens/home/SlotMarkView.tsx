@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
@@ -16,6 +17,8 @@ function getMarkStyle(status: SlotMark['status'], colors: Colors): ViewStyle {
       return { backgroundColor: colors.success };
     case 'missed':
       return { backgroundColor: colors.border };
+    case 'due':
+      return { backgroundColor: colors.peachTint };
     case 'next':
       return { borderWidth: 2.5, borderColor: colors.accent };
     case 'upcoming':
@@ -34,6 +37,7 @@ export function SlotMarkView({ slotMinute, status, completedCount }: SlotMark): 
       aria-label={`${formatTime(slotMinute)}: ${description}`}
       style={[styles.mark, getMarkStyle(status, colors)]}
     >
+      {status === 'due' && <Icon icon={Bell} color="accentText" size={14} />}
       {status === 'missed' && <Icon icon={Minus} color="secondaryText" size={12} />}
       {completedCount === 1 && <Icon icon={Check} color="onSuccess" size={14} strokeWidth={2.5} />}
       {completedCount > 1 && (

@@ -7,14 +7,13 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { WeekDots } from '../../components/WeekDots';
-import type { DayStat } from '../../domain/progress/dayStat';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useStores } from '../appContext';
-import { describeToday } from './describeSummary';
+import { describeStreak, describeToday } from './describeSummary';
 
-export function StreakCard({ week }: { readonly week: readonly DayStat[] }): ReactElement {
-  const { streaks, completedCount, slotMarks } = useSnapshot(useStores().progress.state);
+export function StreakCard(): ReactElement {
+  const { streaks, completedCount, slotMarks, week } = useSnapshot(useStores().progress.state);
   const { hasLargeText } = useTheme();
   const hasStreak = streaks.current > 0;
   return (
@@ -25,7 +24,7 @@ export function StreakCard({ week }: { readonly week: readonly DayStat[] }): Rea
             <Icon icon={Flame} color={hasStreak ? 'accent' : 'outline'} size={24} />
           )}
           <AppText variant="heading" maxScale={1.2} isCentered style={styles.streakText}>
-            {hasStreak ? `${streaks.current}-workday streak` : 'No streak yet'}
+            {describeStreak(streaks)}
           </AppText>
         </View>
         <AppText variant="caption" color="secondaryText" maxScale={1.7} isCentered>

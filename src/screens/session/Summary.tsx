@@ -14,7 +14,7 @@ import { SummaryIllustration } from './SummaryIllustration';
 
 export function Summary({ summary }: { readonly summary: SessionSummary }): ReactElement {
   const navigation = useNavigation();
-  const { session } = useStores();
+  const { session, unsavedInput } = useStores();
   const { feedback } = useServices();
   const outcome = getOutcome(summary);
   const { title, note, fill } = OUTCOMES[outcome];
@@ -22,9 +22,8 @@ export function Summary({ summary }: { readonly summary: SessionSummary }): Reac
   useEffect(() => feedback.announce(title), [feedback, title]);
 
   function closeSummary(): void {
-    // Grading holds a check that is not saved yet.
-    const isOverGrading = navigation.getState()?.routes.at(-2)?.name === 'Grading';
-    navigation.dispatch(isOverGrading ? StackActions.pop() : StackActions.popToTop());
+    // Returning to Home would discard what the user was entering when the reminder was tapped.
+    navigation.dispatch(unsavedInput.isHeld() ? StackActions.pop() : StackActions.popToTop());
   }
 
   return (
@@ -47,7 +46,7 @@ export function Summary({ summary }: { readonly summary: SessionSummary }): Reac
         message={describeEffort(summary.session)}
       >
         {note !== undefined && <AppText isCentered>{note}</AppText>}
-        {summary.isSaved && <StreakCard week={summary.week} />}
+        {summary.isSaved && <StreakCard />}
       </IllustratedMessage>
       {summary.isSaved && <NextReset />}
     </Screen>

@@ -1,4 +1,5 @@
 import { formatCount } from '../../domain/formatting';
+import type { Streaks } from '../../domain/progress/streak';
 import { MOVE_COUNT } from '../../domain/session/moves';
 import {
   type FinalSessionStatus,
@@ -46,4 +47,9 @@ export function describeEffort({ movesCompleted, secondsActive }: Session): stri
 export function describeToday(completedCount: number, slotCount: number): string {
   if (slotCount === 0) return `${formatCount(completedCount, 'reset')} today`;
   return `${completedCount} of ${formatCount(slotCount, 'reset')} today`;
+}
+
+export function describeStreak({ current, best }: Streaks): string {
+  if (current > 0) return `${current.toLocaleString('en')}-workday streak`;
+  return best > 0 ? 'Start a new streak' : 'No streak yet';
 }

@@ -17,7 +17,7 @@ import { useServices, useStores } from '../appContext';
 export function ReminderGroup(): ReactElement {
   const navigation = useNavigation();
   const { feedback, system } = useServices();
-  const { clock, reminders, settings: settingsStore, toasts } = useStores();
+  const { clock, reminders, settings: settingsStore, toasts, unsavedInput } = useStores();
   const { settings, schedule, history } = useSnapshot(settingsStore.state);
   const { permission } = useSnapshot(reminders.state);
   const today = useSnapshot(clock.state).now.date;
@@ -67,7 +67,12 @@ export function ReminderGroup(): ReactElement {
         feedback={feedback}
         onChange={saveWorkdays}
       />
-      <WorkHoursRows hours={schedule} feedback={feedback} onSave={saveHours} />
+      <WorkHoursRows
+        hours={schedule}
+        feedback={feedback}
+        onSave={saveHours}
+        onEdit={unsavedInput.hold}
+      />
       <ActionRow
         icon={TreePalm}
         title="Days off"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FigurePortrait } from '../../components/figure/FigurePortrait';
 import { WeekDots } from '../../components/WeekDots';
-import { formatCount } from '../../domain/formatting';
+import { formatCount, splitCount } from '../../domain/formatting';
 import { formatWeekRange, type WeeklyCard } from '../../domain/progress/weeklyCard';
 import { SPACING } from '../../theme/metrics';
 import { ThemeProvider } from '../../theme/ThemeProvider';
@@ -21,8 +21,12 @@ const PORTRAIT_SIZE = 304;
 
 /** The view that Share captures. It ignores the phone's theme, text size and screen size. */
 export function CardPicture({ card, showsGrades, ref }: CardPictureProps): ReactElement {
-  const { completedCount } = card;
-  const slotsText = `of ${formatCount(card.elapsedSlotCount, 'reset')}`;
+  const { completedCount, elapsedSlotCount } = card;
+  // A reset before the first slot would read "1 of 0".
+  const slotsText =
+    completedCount > 0 && elapsedSlotCount === 0
+      ? splitCount(completedCount, 'reset').suffix
+      : `of ${formatCount(elapsedSlotCount, 'reset')}`;
   const movingText = `${formatCount(card.minutesMoving, 'minute')} moving`;
   const tagline = showsGrades ? 'a wellness measure, not medical advice' : '90 seconds at a time';
   return (

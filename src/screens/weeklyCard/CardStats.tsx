@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { formatCount } from '../../domain/formatting';
+import { formatCount, splitCount } from '../../domain/formatting';
 import type { Letter } from '../../domain/posture/grade';
 import type { WeeklyCard } from '../../domain/progress/weeklyCard';
 import { SPACING } from '../../theme/metrics';
@@ -13,7 +13,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 
 interface Stat {
   readonly title: string;
-  readonly value: string | number;
+  readonly value: string;
   readonly spokenValue: string;
   readonly icon?: LucideIcon;
 }
@@ -28,7 +28,7 @@ function createGradeStat(title: string, letter: Letter | null): Stat {
 }
 
 function createCountStat(title: string, count: number, noun: string): Stat {
-  return { title, value: count, spokenValue: formatCount(count, noun) };
+  return { title, value: splitCount(count, noun).value, spokenValue: formatCount(count, noun) };
 }
 
 /** Two other figures replace hidden grades, so that the card shows no gap where they were. */

@@ -15,8 +15,9 @@ import { CardFrame } from './CardFrame';
 import { CardPicture } from './CardPicture';
 
 export function WeeklyCardScreen(): ReactElement {
-  const { weeklyCard } = useStores();
-  const { week, showsGrades, isSharing } = useSnapshot(weeklyCard.state);
+  const { weeklyCard, settings } = useStores();
+  const { week, isSharing } = useSnapshot(weeklyCard.state);
+  const showsGrades = useSnapshot(settings.state).settings.showsGradesOnCard;
   const pictureRef = useRef<View>(null);
 
   useLayoutEffect(() => {
@@ -50,7 +51,7 @@ export function WeeklyCardScreen(): ReactElement {
             <SwitchRow
               title="Show grades"
               isOn={showsGrades}
-              onChange={weeklyCard.setShowsGrades}
+              onChange={(showsGradesOnCard) => settings.updateSettings({ showsGradesOnCard })}
             />
           </RowGroup>
         </>

@@ -25,6 +25,8 @@ export interface DataStore {
   dismissImportResult: () => void;
   requestDeletion: () => void;
   cancelDeletion: () => void;
+  /** Forgets an open confirmation or result, so that it does not reappear with the screen. */
+  closeSheets: () => void;
   /** Resolves with true when everything is deleted. */
   deleteAllData: () => Promise<boolean>;
 }
@@ -55,10 +57,16 @@ export function createDataStore(
     }
   }
 
+  function closeSheets(): void {
+    state.importResult = null;
+    state.isConfirmingDeletion = false;
+  }
+
   context.unsavedWork.holdWhile(() => state.runningTask !== null);
 
   return {
     state,
+    closeSheets,
     async exportHistory() {
       await runTask('export', () => exportHistory(context));
     },
@@ -77,8 +85,7 @@ export function createDataStore(
         deleteAllData(context, fileCleaner, reminders),
       );
       if (!isDeleted) return false;
-      state.importResult = null;
-      state.isConfirmingDeletion = false;
+      closeSheets();
       context.toasts.showSuccess('All data deleted');
       return true;
     },

@@ -101,7 +101,7 @@ export function createGradingStore(context: StoreContext, fileCleaner: FileClean
     return isSaved;
   }
 
-  context.unsavedWork.holdWhile(() => state.unsaved !== null);
+  context.unsavedInput.holdWhile(() => state.unsaved !== null);
 
   return {
     state,

@@ -1,9 +1,7 @@
 import { proxy } from 'valtio/vanilla';
 
-import type { DayStat } from '../../domain/progress/dayStat';
 import { SNOOZE_REMINDER_ID } from '../../domain/reminders/createReminder';
 import type { Session } from '../../domain/session/session';
-import type { ProgressStore } from '../progressStore';
 import type { SettingsStore } from '../settingsStore';
 import type { StoreContext } from '../storeContext';
 import { createTimer } from '../timer';
@@ -13,8 +11,6 @@ import { type PlayerState, type SessionRun, startSessionRun } from './sessionRun
 export interface SessionSummary {
   readonly session: Session;
   readonly isSaved: boolean;
-  /** Monday to Sunday of the current week. */
-  readonly week: readonly DayStat[];
 }
 
 /** At most one of `player` and `summary` is set. */
@@ -28,15 +24,11 @@ export interface SessionStore extends Omit<SessionRun, 'endIfExpired'> {
   /** Does nothing while a session runs or is paused. */
   start: (slotMinute: number | null) => void;
   retrySave: () => void;
-  /** An unsaved session is saved at the next start or return to the foreground. */
+  /** An unsaved session is saved at the next start, and whenever the app is left or resumed. */
   dismissSummary: () => void;
 }
 
-export function createSessionStore(
-  context: StoreContext,
-  settings: SettingsStore,
-  progress: ProgressStore,
-): SessionStore {
+export function createSessionStore(context: StoreContext, settings: SettingsStore): SessionStore {
   const { notifications, feedback, system } = context.services;
   const state = proxy<SessionState>({ player: null, summary: null });
   const recorder = createSessionRecorder(context);
@@ -45,8 +37,7 @@ export function createSessionStore(
   let unsavedSession: Session | null = null;
 
   function showSummary(session: Session): void {
-    const week = progress.loadCurrentWeek();
-    state.summary = { session, isSaved: unsavedSession === null, week };
+    state.summary = { session, isSaved: unsavedSession === null };
   }
 
   function endRun(session: Session): void {
@@ -87,6 +78,7 @@ export function createSessionStore(
 
   recorder.recoverInterrupted();
   context.onBackground(() => run?.pause());
+  context.onBackground(retrySave);
   context.onForeground(retrySave);
   context.onForeground(() => run?.endIfExpired());
   context.doNotDisturb.holdWhile(() => state.player !== null);

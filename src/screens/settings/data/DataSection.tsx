@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useSnapshot } from 'valtio';
 
 import { ActionRow } from '../../../components/ActionRow';
@@ -13,6 +13,7 @@ import { ImportResultSheet } from './ImportResultSheet';
 export function DataSection(): ReactElement {
   const { data } = useStores();
   const { runningTask, importResult, isConfirmingDeletion } = useSnapshot(data.state);
+  useEffect(() => data.closeSheets, [data]);
   return (
     <>
       <RowGroup
