@@ -65,7 +65,7 @@ export function createFakeSystem(clock: FakeClock, clearCaches: () => void): Fak
     subscribeToReloads: reloadListeners.subscribe,
     openSettings: () => void (openSettingsCount += 1),
     getOpenSettingsCount: () => openSettingsCount,
-    keepScreenAwake: () => keepAwake.holdWhile(() => true),
+    keepScreenAwake: () => keepAwake.hold(),
     isScreenKeptAwake: keepAwake.isHeld,
     hideSplashScreen: () => undefined,
     clearCaches,

@@ -1,7 +1,7 @@
 import sharp, { type OverlayOptions } from 'sharp';
 
 const GAP_PX = 16;
-const BACKGROUND = '#8A8A86';
+const BACKGROUND = '#D9D2C1';
 
 /** Writes `images` side by side, aligned at the top, to `outputPath`. */
 export async function writeContactSheet(

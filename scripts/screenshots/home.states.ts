@@ -60,3 +60,5 @@ defineState('home-check-done', { now: '2027-01-16T10:00' }, (page) =>
     relaunch(() => phone.clock.setTime('2027-01-15T17:00'));
   }),
 );
+
+defineState('home-slot-due', { now: '2027-01-15T14:01' });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCheck, buildSession } from '../../dev/scenarios/records';
 import type { PhoneOptions } from '../support/createPhone';
-import { pressButton, pressControl, renderApp } from '../support/renderApp';
+import { killApp, launchApp, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { listLabels } from '../support/screens/listLabels';
 
 const CHECKS = [
@@ -134,4 +134,35 @@ it('shares on a retry after a failure', async () => {
   await pressButton('Share');
 
   expect(phone.sharing.sharedFiles).toHaveLength(1);
+});
+
+it('keeps the grades hidden after a relaunch', async () => {
+  const phone = await openCard();
+  await pressControl('switch', 'Show grades');
+  await killApp();
+  await launchApp(phone);
+
+  await pressButton('Weekly card');
+
+  expect(screen.getByRole('switch', { name: 'Show grades' })).not.toBeChecked();
+});
+
+it('has no denominator for a reset before the first slot', async () => {
+  await openCard({
+    onboardedAt: '2027-03-03T14:30',
+    now: '2027-03-03T14:40',
+    sessions: [buildSession('2027-03-03')],
+  });
+
+  expect(screen.getByRole('img', { name: /^1 reset, / })).toBeOnTheScreen();
+});
+
+it('gives a screen reader the selected week as the value of the picker', async () => {
+  await openCard({ now: '2027-03-09T09:00' });
+
+  await pressButton('Previous week');
+
+  expect(screen.getByRole('button', { name: 'Next week' })).toHaveAccessibilityValue({
+    text: 'Last week',
+  });
 });

@@ -106,3 +106,16 @@ test.describe('on a small touch screen', () => {
     expect(await getPointBox(page, 'Ear')).toEqual(earBox);
   });
 });
+
+test('keeps the order of the handles during a drag, which iOS would otherwise cancel', async ({
+  page,
+}) => {
+  await openPreview(page);
+  await gradePhoto(page);
+  await pressButton(page, 'Adjust points');
+
+  await dragPoint(page, 'Hip', 20, 0);
+
+  await expect(page.getByRole('tab', { name: 'Hip' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('img', { name: 'Hip point' })).toHaveCSS('z-index', '0');
+});

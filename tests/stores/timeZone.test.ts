@@ -59,3 +59,9 @@ it('counts a session from Tokyo once its date arrives in Los Angeles', async () 
 
   expect(stores.progress.state.streaks.current).toBe(2);
 });
+
+it('does not reload the app during onboarding', async () => {
+  const { phone } = await launchStores({ onboardedAt: null });
+
+  expect(returnInTimeZone(phone, 'Asia/Tokyo')).not.toHaveBeenCalled();
+});

@@ -160,3 +160,12 @@ describe('take today off', () => {
     expect(screen.getByText('0 of 10 resets')).toBeOnTheScreen();
   });
 });
+
+it('offers only the day off after the last slot', async () => {
+  await renderApp({ now: '2027-03-02T23:30' });
+
+  await pressButton('Pause or take today off');
+
+  expect(screen.getByRole('button', { name: /^Take today off/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^1 hour/ })).not.toBeOnTheScreen();
+});

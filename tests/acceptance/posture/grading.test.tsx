@@ -51,6 +51,12 @@ describe('without a grade', () => {
     expect(getSaveButton()).toBeDisabled();
   });
 
+  it('cannot confirm an undetected point that was not moved', async () => {
+    await renderGrading();
+
+    expect(screen.getByRole('button', { name: 'Confirm ear' })).toBeDisabled();
+  });
+
   it('asks only for the point with low confidence', async () => {
     await renderWithRealModel(obscureEars);
     expect(getSaveButton()).toBeDisabled();

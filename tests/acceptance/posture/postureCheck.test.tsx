@@ -14,6 +14,7 @@ import {
 import { openChecks } from '../../support/screens/history';
 import { expectHome } from '../../support/screens/home';
 import {
+  confirmPoint,
   confirmPoints,
   movePoint,
   openCamera,
@@ -29,7 +30,7 @@ it('acceptance check 6: a head angle of 4° and a trunk angle of 2° give 88, B'
   await pressButton('Confirm ear');
   await movePoint('shoulder', 'right', 7);
   await pressButton('Confirm shoulder');
-  await pressButton('Confirm hip');
+  await confirmPoint('hip');
 
   expect(screen.getByLabelText('Head angle 4.0°')).toBeOnTheScreen();
   expect(screen.getByLabelText('Trunk angle 2.0°')).toBeOnTheScreen();

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSession } from '../../../dev/scenarios/records';
 import { readStorage } from '../../support/createPhone';
-import { advanceSeconds, pressButton, tapReminder } from '../../support/renderApp';
+import {
+  actOnPhone,
+  advanceSeconds,
+  pressButton,
+  pressControl,
+  tapReminder,
+} from '../../support/renderApp';
 import { expectHome } from '../../support/screens/home';
 import { expectMove, quitSession, renderSession, swipeBack } from '../../support/screens/session';
 import { openSettings } from '../../support/screens/settings';
@@ -111,4 +117,48 @@ it('returns to Home on Done when a reminder opened Session over Settings', async
   await pressButton('Done');
 
   expectHome();
+});
+
+it('shows the new week when it stays open past Sunday', async () => {
+  const phone = await renderSession(90, { now: '2027-03-04T09:00' });
+
+  await actOnPhone(() =>
+    phone.system.runInBackground(() => phone.clock.setTime('2027-03-09T09:00')),
+  );
+
+  expect(screen.getByRole('img', { name: 'Thursday: upcoming' })).toBeOnTheScreen();
+});
+
+it('invites a new streak after an earlier one ended', async () => {
+  await renderSession(5, { now: '2027-03-04T09:00', sessions: [buildSession('2027-03-01')] });
+
+  await quitSession();
+
+  expect(screen.getByText('Start a new streak')).toBeOnTheScreen();
+});
+
+it('returns to the work-hours draft that a reminder interrupted', async () => {
+  const phone = await openSettings({ now: '2027-03-02T09:45' });
+  await pressButton(/^Work hours/);
+  await pressControl('radio', '30 minutes');
+  await advanceSeconds(phone, 5 * 60);
+  await tapReminder(phone);
+  await advanceSeconds(phone, 90);
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('radio', { name: '30 minutes' })).toBeChecked();
+});
+
+it('does not reopen the deletion sheet that a reminder interrupted', async () => {
+  const phone = await openSettings({ now: '2027-03-02T09:45' });
+  await pressButton('Delete all data');
+  await advanceSeconds(phone, 5 * 60);
+  await tapReminder(phone);
+  await advanceSeconds(phone, 90);
+  await pressButton('Done');
+
+  await pressButton('Settings');
+
+  expect(screen.queryByRole('heading', { name: 'Delete all data?' })).not.toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { useImperativeHandle, useState } from 'react';
 
 import { CameraPreview } from '../../../src/device/camera/CameraPreview';
+import { setPlatform } from '../../support/device/setPlatform';
 
 jest.mock('expo-camera', () => ({ CameraView: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -51,12 +52,16 @@ it('asks for unmirrored 4:3 pictures', async () => {
   expect(getCameraProps()).toMatchObject({ facing: 'front', mirror: false, ratio: '4:3' });
 });
 
-it('mounts a new native view when the facing changes', async () => {
+it.each([
+  ['ios', ['front', 'back']],
+  ['android', ['front']],
+])('on %s, a change of facing mounts native views for %j', async (platform, expectedFacings) => {
+  setPlatform(platform);
   const { rerender } = await render(<CameraPreview facing="front" />);
 
   await rerender(<CameraPreview facing="back" />);
 
-  expect(onMount.mock.calls).toEqual([['front'], ['back']]);
+  expect(onMount.mock.calls.flat()).toEqual(expectedFacings);
 });
 
 it('reports a mount error', async () => {

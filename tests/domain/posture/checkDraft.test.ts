@@ -103,3 +103,9 @@ it('requires each point to be placed when the side-on test is overridden', () =>
 
   expect([ear.confidence, shoulder.confidence, hip.confidence]).toEqual([0, 0, 0]);
 });
+
+it('gives no grade for three undetected points that are confirmed without a move', () => {
+  const draft = (['ear', 'shoulder', 'hip'] as const).reduce(confirmPoint, createDraft(EXPOSURE));
+
+  expect(findDraftProblem(draft)).toBe('low_confidence');
+});

@@ -17,8 +17,8 @@ it('calls the first check a starting point', () => {
 });
 
 it.each([
-  [4, 2, /^Your head angle/],
-  [2, 4, /^Your trunk angle/],
+  [4, 2, /^Focus on your head angle/],
+  [2, 4, /^Focus on your trunk angle/],
 ])(
   'names the costlier of a %d° head angle and a %d° trunk angle',
   (headAngleDeg, trunkAngleDeg, expected) => {

@@ -28,7 +28,11 @@ it('assigns a session by its start when its slot is no longer scheduled', () => 
 });
 
 it('marks the slots without a session as missed, next and upcoming', () => {
-  const marks = listSlotMarks(SLOTS, [], parseMinute('09:50'));
+  const marks = listSlotMarks(SLOTS, [], parseMinute('10:05'));
 
   expect(marks.map(({ status }) => status)).toEqual(['missed', 'next', 'upcoming']);
+});
+
+it.each(['09:50', '10:04'])('marks the 09:50 slot as due at %s', (time) => {
+  expect(listSlotMarks(SLOTS, [], parseMinute(time))[0].status).toBe('due');
 });

@@ -105,6 +105,14 @@ describe('a failed write', () => {
     expect(listSessions()).toMatchObject([{ status: 'completed' }]);
   });
 
+  it('at the end is retried when the app is left', async () => {
+    const { phone, listSessions } = await leaveUnsavedSummary();
+
+    phone.system.setVisibility('background');
+
+    expect(listSessions()).toMatchObject([{ status: 'completed' }]);
+  });
+
   it('at the end is retried on the next return to the foreground', async () => {
     const { phone, listSessions } = await leaveUnsavedSummary();
 

@@ -29,9 +29,16 @@ export async function movePoint(name: string, direction: string, stepCount: numb
   for (let step = 0; step < stepCount; step++) await pressButton(`Move ${name} ${direction}`);
 }
 
+/** Moves the point one step up and back, which lets it be confirmed where it started. */
+export async function confirmPoint(name: string) {
+  await pressButton(`Move ${name} up`);
+  await pressButton(`Move ${name} down`);
+  await pressButton(`Confirm ${name}`);
+}
+
 /** Confirms the points where they start, which scores 100. */
 export async function confirmPoints() {
-  for (const name of ['ear', 'shoulder', 'hip']) await pressButton(`Confirm ${name}`);
+  for (const name of ['ear', 'shoulder', 'hip']) await confirmPoint(name);
 }
 
 /** Opens the camera on a Monday. By default there is no model, so the points must be placed. */

@@ -21,7 +21,10 @@ export function startGrading({ phone, stores }: LaunchedApp, source = phone.samp
 /** Takes a photo and confirms each point where it starts. The model must be unavailable. */
 export async function draftCheck(app: LaunchedApp) {
   await startGrading(app);
-  LANDMARK_NAMES.forEach(app.stores.grading.confirmPoint);
+  for (const name of LANDMARK_NAMES) {
+    app.stores.grading.movePoint(name, { x: 0, y: 0 });
+    app.stores.grading.confirmPoint(name);
+  }
 }
 
 /** Launches the stores with an unsaved check that is ready to save. */
