@@ -1,3 +1,6 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+
 import sharp, { type OverlayOptions } from 'sharp';
 
 const GAP_PX = 16;
@@ -17,6 +20,7 @@ export async function writeContactSheet(
     width += size.width + GAP_PX;
     height = Math.max(height, size.height + 2 * GAP_PX);
   }
+  await mkdir(path.dirname(outputPath), { recursive: true });
   await sharp({ create: { width, height, channels: 3, background: BACKGROUND } })
     .composite(layers)
     .toFile(outputPath);
