@@ -1,3 +1,4 @@
+import { clamp } from '../domain/math';
 import type { RgbaImage } from '../domain/posture/image';
 import type { DetectedLandmarks, Landmark } from '../domain/posture/landmarks';
 import { decodeKeypoint, findPersonCell } from './decodeKeypoint';
@@ -34,8 +35,8 @@ async function detectPose(runModel: RunModel, image: RgbaImage, region: Region):
 
 function clampToImage({ x, y, confidence }: Landmark, { widthPx, heightPx }: RgbaImage): Landmark {
   return {
-    x: Math.min(Math.max(x, 0), widthPx),
-    y: Math.min(Math.max(y, 0), heightPx),
+    x: clamp(x, 0, widthPx),
+    y: clamp(y, 0, heightPx),
     confidence,
   };
 }

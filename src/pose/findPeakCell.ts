@@ -1,3 +1,4 @@
+import { clamp } from '../domain/math';
 import { GRID_SIZE } from './moveNet';
 
 export interface Cell {
@@ -13,7 +14,7 @@ export function computeSigmoid(logit: number): number {
 }
 
 function clampToGrid(position: number): number {
-  return Math.min(Math.max(Math.round(position), 0), GRID_SIZE - 1);
+  return clamp(Math.round(position), 0, GRID_SIZE - 1);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { computeMean } from '../domain/math';
 import type { Landmark, LandmarkName, Landmarks } from '../domain/posture/landmarks';
 
 type Side = 'left' | 'right';
@@ -24,9 +25,9 @@ export function mirrorPose(pose: Pose, axisX: number): Pose {
 
 export function averagePoses(poses: readonly Pose[]): Pose {
   return createPose((side, name) => {
-    const computeMean = (field: keyof Landmark): number =>
-      poses.reduce((sum, pose) => sum + pose[side][name][field], 0) / poses.length;
-    return { x: computeMean('x'), y: computeMean('y'), confidence: computeMean('confidence') };
+    const averageField = (field: keyof Landmark): number =>
+      computeMean(poses.map((pose) => pose[side][name][field]));
+    return { x: averageField('x'), y: averageField('y'), confidence: averageField('confidence') };
   });
 }
 

@@ -11,6 +11,7 @@ import {
 } from '../domain/schedule/schedule';
 import { listEffectiveVersions, type ScheduleHistory } from '../domain/schedule/scheduleHistory';
 import type { Settings } from '../domain/settings';
+import { getCurrentInstant } from './getCurrentInstant';
 import type { StoreContext } from './storeContext';
 
 interface SettingsState {
@@ -83,7 +84,7 @@ export function createSettingsStore(context: StoreContext): SettingsStore {
         changes: ['settings', 'schedule'],
         errorMessage: SAVE_ERROR,
         write() {
-          writeSettings({ disclaimerAcceptedAt: new Date(clock.getEpochMs()).toISOString() });
+          writeSettings({ disclaimerAcceptedAt: getCurrentInstant(clock) });
           writeSchedule(schedule);
         },
       }),

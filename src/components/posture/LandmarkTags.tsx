@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clamp } from '../../domain/posture/clamp';
+import { clamp } from '../../domain/math';
 import { LANDMARK_NAMES, type Landmarks, needsPlacement } from '../../domain/posture/landmarks';
 import { toFramePoint, type Viewport } from '../../domain/posture/viewport';
 import { RADII, SPACING } from '../../theme/metrics';

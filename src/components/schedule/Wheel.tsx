@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { clamp } from '../../domain/math';
 import { SIZES } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
@@ -31,7 +32,7 @@ export function Wheel({ label, options, selectedIndex, onSelect }: WheelProps): 
   }
 
   function selectIndex(index: number): void {
-    const clampedIndex = Math.max(0, Math.min(options.length - 1, index));
+    const clampedIndex = clamp(index, 0, options.length - 1);
     if (clampedIndex !== selectedIndex) onSelect(clampedIndex);
   }
 

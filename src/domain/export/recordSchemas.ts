@@ -4,7 +4,7 @@ import { WEEKDAYS } from '../calendar';
 import { isCheckDate } from '../posture/checkDays';
 import { computeGrade } from '../posture/grade';
 import { findScheduleProblem } from '../schedule/schedule';
-import { listMoves, MOVE_COUNT, SESSION_DURATION_SEC } from '../session/moves';
+import { MOVE_COUNT, SESSION_DURATION_SEC, sumMoveDurationsSec } from '../session/moves';
 import { getFinalStatus } from '../session/session';
 import {
   createIntegerSchema,
@@ -18,12 +18,6 @@ import {
 
 const MAX_IMAGE_SIDE_PX = 100_000;
 const WORKDAYS_MESSAGE = 'must list weekdays from 1 to 7 in order, each once';
-
-/** The moves are in ascending order of duration, so the first ones are the shortest. */
-function getMinSecondsActive(movesCompleted: number): number {
-  const moves = listMoves(false).slice(0, movesCompleted);
-  return moves.reduce((sum, move) => sum + move.durationSec, 0);
-}
 
 export const SESSION_SCHEMA = v.pipe(
   v.object(
@@ -48,7 +42,8 @@ export const SESSION_SCHEMA = v.pipe(
     'has a "status" that does not match its "movesCompleted"',
   ),
   v.check(
-    ({ secondsActive, movesCompleted }) => secondsActive >= getMinSecondsActive(movesCompleted),
+    // The moves are in ascending order of duration, so the first ones are the shortest.
+    ({ secondsActive, movesCompleted }) => secondsActive >= sumMoveDurationsSec(movesCompleted),
     'has too few "secondsActive" for its "movesCompleted"',
   ),
 );

@@ -1,5 +1,5 @@
+import { clamp } from '../math';
 import { type CheckDraft, findDraftProblem } from './checkDraft';
-import { clamp } from './clamp';
 import {
   type DetectedLandmarks,
   LANDMARK_NAMES,

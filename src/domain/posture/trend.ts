@@ -1,4 +1,5 @@
 import { type LocalDate, toDayNumber } from '../calendar';
+import { computeMean } from '../math';
 import type { DatedScore } from './postureCheck';
 
 export type TrendRange = 'month' | 'year' | 'all';
@@ -41,10 +42,6 @@ export function listTrendRanges(
       !isInTrendRange(range, earliestDate, latestDate),
   );
   return [...limitedRanges, 'all'];
-}
-
-function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** Splits `values` into at most `MAX_POINT_COUNT` consecutive groups and returns their means. */

@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clamp } from '../math';
 import { LANDMARK_NAMES, type Landmarks, type Point } from './landmarks';
 import type { PostureCheck } from './postureCheck';
 

@@ -44,8 +44,13 @@ const SEATED_HIP_STRETCH: Move = {
 const STANDING_MOVES = [CHIN_TUCK, CHEST_OPENER, HIP_FLEXOR];
 const SEATED_MOVES = [CHIN_TUCK, CHEST_OPENER, SEATED_HIP_STRETCH];
 
+/** Returns the total duration of the first `moveCount` moves. */
+export function sumMoveDurationsSec(moveCount: number): number {
+  return STANDING_MOVES.slice(0, moveCount).reduce((sum, move) => sum + move.durationSec, 0);
+}
+
 export const MOVE_COUNT = STANDING_MOVES.length;
-export const SESSION_DURATION_SEC = STANDING_MOVES.reduce((sum, move) => sum + move.durationSec, 0);
+export const SESSION_DURATION_SEC = sumMoveDurationsSec(MOVE_COUNT);
 
 export function listMoves(isSeated: boolean): readonly Move[] {
   return isSeated ? SEATED_MOVES : STANDING_MOVES;
@@ -53,8 +58,7 @@ export function listMoves(isSeated: boolean): readonly Move[] {
 
 /** Returns where the move at `moveIndex` starts when no move is skipped. */
 export function getMoveStartMs(moveIndex: number): number {
-  const earlierMoves = STANDING_MOVES.slice(0, moveIndex);
-  return earlierMoves.reduce((sum, move) => sum + move.durationSec, 0) * millisecondsInSecond;
+  return sumMoveDurationsSec(moveIndex) * millisecondsInSecond;
 }
 
 /** Returns the second of `move` at which the sides switch, or null if it has no sides. */

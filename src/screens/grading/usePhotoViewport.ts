@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
 import { usePhotoFrameSize } from '../../components/posture/usePhotoFrameSize';
+import { clamp } from '../../domain/math';
 import { type CheckDraft, findDraftProblem } from '../../domain/posture/checkDraft';
-import { clamp } from '../../domain/posture/clamp';
 import {
   areLandmarksVisible,
   fitTorso,

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigurePortrait } from '../../components/figure/FigurePortrait';
 import { formatDuration, formatRelativeDate } from '../../domain/formatting';
+import { clamp } from '../../domain/math';
 import { MOVE_COUNT, SESSION_DURATION_SEC } from '../../domain/session/moves';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -55,7 +56,7 @@ export function NextResetCard(): ReactElement {
   const { hasLargeText, isDark, uses24HourClock } = useTheme();
   const textWidth = TEXT_COLUMN_WIDTH[uses24HourClock ? 'with24HourClock' : 'with12HourClock'];
   const freeWidth = useWindowDimensions().width - textWidth;
-  const figureSize = Math.max(FIGURE_SIZE.min, Math.min(FIGURE_SIZE.max, freeWidth));
+  const figureSize = clamp(freeWidth, FIGURE_SIZE.min, FIGURE_SIZE.max);
   return (
     <Card fill="mintTint">
       {!hasLargeText && (

@@ -1,6 +1,7 @@
 import { DEFAULT_SCHEDULE } from '../../domain/schedule/schedule';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import type { FileCleaner } from '../fileCleaner';
+import { getCurrentInstant } from '../getCurrentInstant';
 import type { ReminderStore } from '../reminders/reminderStore';
 import type { StoreContext } from '../storeContext';
 
@@ -15,7 +16,7 @@ function resetDatabase({ commit, storage, services }: StoreContext): boolean {
         ...DEFAULT_SETTINGS,
         areRemindersEnabled: false,
         // The original instant would reveal when the deleted history began.
-        disclaimerAcceptedAt: new Date(clock.getEpochMs()).toISOString(),
+        disclaimerAcceptedAt: getCurrentInstant(clock),
       });
       storage.schedule.addVersion({ ...DEFAULT_SCHEDULE, effectiveFrom: clock.getLocalNow() });
     },

@@ -4,6 +4,7 @@ import { isCheckDate } from '../../domain/posture/checkDays';
 import type { CameraFacing, CameraShutter } from '../../services/cameraService';
 import type { Unsubscribe } from '../../services/unsubscribe';
 import type { FileCleaner } from '../fileCleaner';
+import { getCurrentInstant } from '../getCurrentInstant';
 import type { SettingsStore } from '../settingsStore';
 import type { StoreContext } from '../storeContext';
 import { createCountdown } from './countdown';
@@ -76,7 +77,7 @@ export function createCaptureStore(
       context.toasts.showError('Posture checks are on Mondays and Fridays.');
       return;
     }
-    const capturedAt = new Date(clock.getEpochMs()).toISOString();
+    const capturedAt = getCurrentInstant(clock);
     const cameraRollDeg = state.rollDeg ?? 0;
     const initialCancelCount = cancelCount;
     state.status = 'taking_photo';

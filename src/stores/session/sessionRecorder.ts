@@ -2,6 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 
 import { finalizeCheckpoint, type Session } from '../../domain/session/session';
 import type { SessionProgress } from '../../domain/session/sessionProgress';
+import { getCurrentInstant } from '../getCurrentInstant';
 import type { StoreContext } from '../storeContext';
 
 /** Writes a session's record: at its start, at each checkpoint, and at its end. */
@@ -52,7 +53,7 @@ export function createSessionRecorder(context: StoreContext): SessionRecorder {
         localDate: now.date,
         startMinute: now.minute,
         slotMinute,
-        startedAt: new Date(clock.getEpochMs()).toISOString(),
+        startedAt: getCurrentInstant(clock),
         endedAt: null,
         status: 'in_progress',
         movesCompleted: 0,

@@ -4,6 +4,7 @@ import { listMoves, type Move } from '../../domain/session/moves';
 import { finalizeCheckpoint, getFinalStatus, type Session } from '../../domain/session/session';
 import { isOnSecondSide } from '../../domain/session/sessionProgress';
 import type { Cue } from '../../services/feedbackService';
+import { getCurrentInstant } from '../getCurrentInstant';
 import type { StoreContext } from '../storeContext';
 import type { Timer } from '../timer';
 import { applyProgress } from './sessionRecorder';
@@ -59,7 +60,7 @@ export function startSessionRun(context: StoreContext, options: SessionRunOption
     sessionTimer.pause();
     const checkpoint = getCheckpoint();
     const status = getFinalStatus(checkpoint.movesCompleted);
-    options.onEnd({ ...checkpoint, status, endedAt: new Date(clock.getEpochMs()).toISOString() });
+    options.onEnd({ ...checkpoint, status, endedAt: getCurrentInstant(clock) });
   }
 
   function endFromCheckpoint(): void {
