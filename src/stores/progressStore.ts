@@ -47,9 +47,8 @@ export function createProgressStore(
   const { sessions, checks } = context.storage;
   const { getLocalNow } = context.services.clock;
 
-  function getStreaks(completedDates: readonly LocalDate[], lastDate?: LocalDate): Streaks {
+  function getStreaks(completedDates: readonly LocalDate[], throughDate?: LocalDate): Streaks {
     const today = getLocalNow().date;
-    const throughDate = lastDate !== undefined && lastDate < today ? lastDate : today;
     return computeStreaks({ history: settingsState.history, completedDates, today, throughDate });
   }
 
@@ -88,7 +87,10 @@ export function createProgressStore(
   return {
     state,
     loadDayStats,
-    loadStreakThrough: (date) => getStreaks(sessions.listCompletedDates(), date).current,
+    loadStreakThrough: (date) =>
+      date < getLocalNow().date
+        ? getStreaks(sessions.listCompletedDates(), date).current
+        : state.streaks.current,
     loadStreakWithout: (date) =>
       getStreaks(sessions.listCompletedDates().filter((other) => other !== date)).current,
     loadFirstDate: () =>
