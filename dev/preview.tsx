@@ -4,15 +4,15 @@ import '@expo/metro-runtime';
 
 import { createRoot } from 'react-dom/client';
 
+import { DesktopPreview } from './browser/DesktopPreview';
 import { startPreviewApp } from './browser/startPreviewApp';
-import { Workbench } from './browser/Workbench';
 
 /** A wider window shows a phone frame, whose iframe loads this page again at the phone's size. */
-const MIN_WORKBENCH_WIDTH = 860;
+const MIN_DESKTOP_WIDTH = 860;
 
 const container = document.getElementById('root');
 if (!container) throw new Error('preview.html has no #root element');
 
 const root = createRoot(container);
-if (window.innerWidth >= MIN_WORKBENCH_WIDTH) root.render(<Workbench />);
+if (window.innerWidth >= MIN_DESKTOP_WIDTH) root.render(<DesktopPreview />);
 else void startPreviewApp(root);

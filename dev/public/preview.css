@@ -17,7 +17,7 @@ body {
   scrollbar-width: none;
 }
 
-.workbench {
+.desktop-preview {
   flex: 1;
   display: flex;
   justify-content: center;

@@ -17,7 +17,7 @@ const VARIANTS = [
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Lets layout callbacks and entrance animations finish. */
-const SETTLE_MS = 350;
+const CAPTURE_DELAY_MS = 350;
 
 function scrollToEnd(): void {
   for (const element of document.querySelectorAll('div')) {
@@ -28,7 +28,7 @@ function scrollToEnd(): void {
 }
 
 async function captureVariant(page: Page, variantName: string, stateName: string): Promise<Buffer> {
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(CAPTURE_DELAY_MS);
   return page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${stateName}.png` });
 }
 

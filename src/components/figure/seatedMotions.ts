@@ -4,7 +4,7 @@ import { type Pose, POSES } from './poses';
 import { HEAD_FORWARD, HEAD_TUCKED, SHOULDERS_ROUNDED, STANDING_MOTIONS } from './standingMotions';
 
 /** On the front of the seat, which leaves room for the hands before the backrest. */
-const PERCHED: Pose = {
+const SEATED_FORWARD: Pose = {
   ...POSES.seated,
   hipX: 20,
   nearFoot: { toeX: 144, heelLiftDeg: 0 },
@@ -35,19 +35,19 @@ export const SEATED_MOTIONS: Record<MoveKey, Motion> = {
   chest_opener: {
     ...STANDING_MOTIONS.chest_opener,
     start: {
-      ...PERCHED,
+      ...SEATED_FORWARD,
       ...SHOULDERS_ROUNDED,
       nearHand: { x: -8, y: -122, rotationDeg: 128 },
       farHand: { x: -14, y: -128, rotationDeg: 102 },
     },
     end: {
       ...POSES.chestOpen,
-      hipX: PERCHED.hipX,
-      hipY: PERCHED.hipY,
+      hipX: SEATED_FORWARD.hipX,
+      hipY: SEATED_FORWARD.hipY,
       nearHand: { x: -39, y: -114, rotationDeg: 130 },
       farHand: { x: -45, y: -120, rotationDeg: 104 },
-      nearFoot: PERCHED.nearFoot,
-      farFoot: PERCHED.farFoot,
+      nearFoot: SEATED_FORWARD.nearFoot,
+      farFoot: SEATED_FORWARD.farFoot,
     },
     frame: { centerX: 20, centerY: -180, size: 290 },
     arrow: { x: -52, y: -226, rotationDeg: -160 },

@@ -47,9 +47,9 @@ export function EditablePhoto({
 }: EditablePhotoProps): ReactElement {
   const { grading } = useStores();
   const [drag, setDrag] = useState<Drag | null>(null);
-  const settled = drag ?? { draft, selectedName };
-  const hasControls = settled.selectedName !== null;
-  const viewport = usePhotoViewport(settled.draft, hasControls);
+  const layoutState = drag ?? { draft, selectedName };
+  const hasControls = layoutState.selectedName !== null;
+  const viewport = usePhotoViewport(layoutState.draft, hasControls);
   const hint = viewport.width >= MIN_WIDTH_FOR_FULL_HINT ? 'Drag to adjust' : 'Drag';
 
   return (
@@ -75,7 +75,7 @@ export function EditablePhoto({
               key={name}
               label={describePoint(draft, name)}
               position={toFramePoint(draft[name], viewport)}
-              isSelected={name === settled.selectedName}
+              isSelected={name === layoutState.selectedName}
               onPressIn={() => {
                 onSelect(name);
                 setDrag({ name, draft, selectedName });

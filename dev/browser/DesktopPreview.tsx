@@ -7,7 +7,7 @@ import type { PreviewControls } from './previewControls';
 const REFRESH_INTERVAL_MS = 250;
 
 /** The phone frame and, beside it, the controls of the fake phone inside it. */
-export function Workbench(): ReactElement {
+export function DesktopPreview(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [frameUrl] = useState(window.location.href);
   const [controls, setControls] = useState<PreviewControls>();
@@ -24,7 +24,7 @@ export function Workbench(): ReactElement {
   }, []);
 
   return (
-    <div className="workbench">
+    <div className="desktop-preview">
       <div className="phone">
         <iframe ref={frameRef} title="Phone" src={frameUrl} />
       </div>
